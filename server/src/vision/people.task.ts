@@ -1,0 +1,2 @@
+// Worker-thread entry of `detectPeople`.
+export { findPersonBoxes as default } from "./models/person-detector";
