@@ -1,0 +1,23 @@
+// Turns values computed in Node into ffmpeg filter expressions.
+
+/** `value` applies from `from` up to the next step. */
+export interface Step {
+  from: number;
+  value: number;
+}
+
+function buildSearchTree(variable: string, steps: readonly Step[]): string {
+  const middleIndex = steps.length >> 1;
+  const middle = steps[middleIndex];
+  if (middle === undefined) throw new Error("buildStepExpression: steps is empty");
+  if (steps.length === 1) return String(middle.value);
+  const below = buildSearchTree(variable, steps.slice(0, middleIndex));
+  const above = buildSearchTree(variable, steps.slice(middleIndex));
+  return `if(lt(${variable},${Number(middle.from.toFixed(4))}),${below},${above})`;
+}
+
+/** A step function of `variable`, as a binary search: ffmpeg limits an expression's nesting to 100 levels. */
+export function buildStepExpression(variable: string, steps: readonly Step[]): string {
+  const changes = steps.filter((step, index) => step.value !== steps[index - 1]?.value);
+  return buildSearchTree(variable, changes);
+}
