@@ -1,35 +1,24 @@
 // The platform-neutral, read-only contract for the phone's health store.
+import type { RecordedWorkout } from "@kilosnap/core/runs/splits";
 import type { PermissionGate } from "./permission.types";
 
 export type HealthAvailability = "available" | "update-required" | "unavailable";
 
-export interface HealthInterval {
-  startMs: number;
-  endMs: number;
-}
-
-export interface DistanceSample extends HealthInterval {
-  distanceM: number;
-}
-
-export interface HealthRun {
+export interface HealthRun extends RecordedWorkout {
   healthUuid: string;
+  /** The bundle or package identifier of the app that wrote the workout. */
   sourceId: string;
-  /** ISO 8601 with the offset in which the run took place. */
-  startAt: string;
-  endAt: string;
-  /** Active time, pauses excluded. */
-  durationS: number;
-  /** The workout's own total; 0 when the source stored none. */
-  totalDistanceM: number;
-  /** Samples from the workout's own source only, oldest first. */
-  distanceSamples: DistanceSample[];
-  pauses: HealthInterval[];
 }
+
+export type DistanceFilter = (healthUuid: string) => boolean;
 
 export interface HealthReader extends PermissionGate {
   getAvailability(): Promise<HealthAvailability>;
-  readRuns(days: number): Promise<HealthRun[]>;
-  /** Opens the system page on which health access is changed. */
+  /**
+   * Outdoor and treadmill runs of the last `days` days. Never shows a prompt. Reads have a quota, so a run
+   * that `needsDistance` rejects may come without its total and samples.
+   */
+  readRuns(days: number, needsDistance?: DistanceFilter): Promise<HealthRun[]>;
+  /** Opens the page on which access is changed, or the store page while an update is required. */
   openSettings(): Promise<void>;
 }

@@ -1,0 +1,17 @@
+// Tells the runner about runs in the health store that still await a choice.
+import { Notice } from "../../../components/Notice";
+import { useAppNavigation } from "../../../navigation/routes";
+import { usePendingRunCount } from "../../../store/health-sync.store";
+
+export function NewRunsNotice() {
+  const navigation = useAppNavigation();
+  const runCount = usePendingRunCount();
+  if (runCount === 0) return null;
+  return (
+    <Notice
+      icon="heart-pulse"
+      message={`${runCount === 1 ? "1 run" : `${runCount} runs`} found in Health`}
+      action={{ label: "Review", onPress: () => navigation.navigate("HealthImport") }}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+// Gives screens and hooks the adapters that the entry point handed to <App>.
+import { createContext, use } from "react";
+import type { Adapters } from "../services/adapters/adapters.types";
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  const adapters = use(AdaptersContext);
+  if (adapters === null) throw new Error("useAdapters was called outside AdaptersContext");
+  return adapters;
+}

@@ -1,0 +1,47 @@
+// Re-encodes pictures. The output is an upright JPEG without metadata, so it has no location.
+import type { Size } from "@kilosnap/core/math";
+import { ImageManipulator, SaveFormat, type ImageRef, type ImageResult } from "expo-image-manipulator";
+
+interface JpegOptions {
+  /** Smaller pictures are not enlarged. */
+  maxLongSide: number;
+  /** From 0 to 1. */
+  quality: number;
+  includeBase64?: boolean;
+}
+
+async function renderImage(source: string | ImageRef, size?: Size): Promise<ImageRef> {
+  const context = ImageManipulator.manipulate(source);
+  try {
+    return await (size ? context.resize(size) : context).renderAsync();
+  } finally {
+    context.release();
+  }
+}
+
+/** Takes ownership of `image`: it is either returned or released. */
+async function limitLongSide(image: ImageRef, maxLongSide: number): Promise<ImageRef> {
+  const scale = maxLongSide / Math.max(image.width, image.height);
+  if (scale >= 1) return image;
+  try {
+    const width = Math.max(1, Math.round(image.width * scale));
+    const height = Math.max(1, Math.round(image.height * scale));
+    return await renderImage(image, { width, height });
+  } finally {
+    image.release();
+  }
+}
+
+/** Resolves to a temporary file; remove it with `FileStore.deleteTemporaryFile`. */
+export async function encodeJpeg(sourceUri: string, options: JpegOptions): Promise<ImageResult> {
+  const image = await limitLongSide(await renderImage(sourceUri), options.maxLongSide);
+  try {
+    return await image.saveAsync({
+      format: SaveFormat.JPEG,
+      compress: options.quality,
+      base64: options.includeBase64 ?? false,
+    });
+  } finally {
+    image.release();
+  }
+}
