@@ -4,6 +4,15 @@ import { timestampSchema } from "../runs/run";
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
+export const SIGN_IN_LIMITS = {
+  codeLifetimeMinutes: 10,
+  maxFailuresPerCode: 5,
+  /** The two hourly limits are per address; a new code resets neither. */
+  maxCodesPerHour: 5,
+  maxFailuresPerHour: 10,
+  sessionLifetimeDays: 90,
+} as const;
+
 export const emailSchema = z
   .string()
   .overwrite((email) => email.replace(/\s/g, "").toLowerCase())

@@ -1,8 +1,13 @@
 // Requests and replies of the project backup routes.
 import { z } from "zod";
 import { timestampSchema } from "../runs/run";
+import { identifierSchema } from "./jobs";
 
 export const BACKUP_QUOTA_BYTES = 5 * 1024 ** 3;
+
+export const MAX_BACKUP_FILE_BYTES = 512 * 1024 ** 2;
+
+export const remoteIdSchema = identifierSchema.max(100);
 
 export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
 

@@ -6,7 +6,15 @@ import { runStatsSchema, timestampSchema } from "../runs/run";
 
 export const JOB_EXPIRY_MS = 30 * 60 * 1000;
 
-export const assetIdSchema = z.string().min(1).max(256);
+/** How long the server keeps a finished job, and a result that the app has not deleted. */
+export const JOB_RETENTION_DAYS = 7;
+
+export const MAX_OPEN_JOBS_PER_USER = 5;
+
+/** Any text but NUL, which PostgreSQL cannot store. */
+export const identifierSchema = z.string().regex(/^[^\0]+$/);
+
+export const assetIdSchema = identifierSchema.max(256);
 
 export const jobClipSchema = z.object({
   assetId: assetIdSchema,
