@@ -1,0 +1,9 @@
+// Sends graphile-worker's messages to our logger.
+import { Logger as QueueLogger } from "graphile-worker";
+import type { Logger } from "pino";
+
+const PINO_LEVELS = { error: "error", warning: "warn", info: "debug", debug: "trace" } as const;
+
+export function createQueueLogger(logger: Logger): QueueLogger {
+  return new QueueLogger(() => (level, message) => logger[PINO_LEVELS[level]](message));
+}
