@@ -1,0 +1,37 @@
+// Soft shadows made of stacked translucent strokes, since blur filters differ between painters.
+import { translateOutline, type Outline } from "./outline";
+import { OVERLAY_COLORS } from "./palette";
+import type { Layer } from "./scene";
+
+interface ShadowOptions {
+  color: string;
+  radius: number;
+  strokeCount: number;
+  strokeOpacity: number;
+}
+
+/** Above 1 the strokes are denser near the outline, which approximates a Gaussian falloff. */
+const FALLOFF_EXPONENT = 1.25;
+
+function drawShadow(outline: Outline, { color, radius, strokeCount, strokeOpacity }: ShadowOptions): Layer[] {
+  return Array.from({ length: strokeCount }, (_, index) => ({
+    outline,
+    color,
+    opacity: strokeOpacity * (1.5 - index / (strokeCount - 1)),
+    strokeWidth: 2 * radius * ((index + 1) / strokeCount) ** FALLOFF_EXPONENT,
+    isShadow: true,
+  }));
+}
+
+/** Goes under an opaque card: a drop shadow for bright photos and a light rim for dark ones. */
+export function drawCardShadow(outline: Outline): Layer[] {
+  const options = { color: OVERLAY_COLORS.shadow, radius: 9, strokeCount: 16, strokeOpacity: 0.014 };
+  const rim = { outline, color: OVERLAY_COLORS.white, opacity: 0.3, strokeWidth: 1 };
+  return [...drawShadow(translateOutline(outline, 0, 2), options), rim];
+}
+
+/** Goes under `layers` that are drawn straight on the picture. */
+export function drawTextShadow(layers: Layer[], color: string = OVERLAY_COLORS.shadow): Layer[] {
+  const outline = layers.flatMap((layer) => layer.outline);
+  return drawShadow(outline, { color, radius: 7, strokeCount: 10, strokeOpacity: 0.02 });
+}
