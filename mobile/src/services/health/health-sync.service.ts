@@ -28,7 +28,8 @@ async function checkForNewRuns({ health, notifier }: SyncAdapters): Promise<void
   if ((await health.getPermission()) !== "granted") return;
 
   const state = healthSyncStore.getValue();
-  const canBeNew = (healthUuid: string) => state.firstReadAtMs !== undefined && !(healthUuid in state.seenRuns);
+  const canBeNew = (healthUuid: string) =>
+    state.firstReadAtMs !== undefined && !(healthUuid in state.seenRuns);
   const candidates = await readImportCandidates(health, canBeNew);
   const availableRuns = candidates.filter(({ status }) => status === "available").map(({ run }) => run);
   const importedRuns = candidates.filter(({ status }) => status === "imported").map(({ run }) => run);
