@@ -1,0 +1,39 @@
+// Undoes the usual recognition slips in one line and lower-cases it.
+import { normalizeText } from "../runs/normalize-text";
+
+const DIGITS_BY_LOOKALIKE: Record<string, string> = {
+  O: "0",
+  o: "0",
+  I: "1",
+  l: "1",
+  "|": "1",
+  Z: "2",
+  S: "5",
+  B: "8",
+};
+
+const DIGIT = "[\\dOoIl|ZSB]";
+/** Digits and lookalikes around separators (`1O.O2`, `5:l5`), unless the last letter starts a word. */
+const SEPARATED_FIGURE = new RegExp(
+  `(?<![A-Za-z])${DIGIT}{1,3}(?:[:.,']${DIGIT}{1,2})+(?:(?<=\\d)|(?![A-Za-z])|(?=[kK][mM]|[mM][iI]))`,
+  "g",
+);
+/** Lookalikes in a worded time (`lh 2m`, `5Om 3Os`). */
+const WORDED_FIGURE = new RegExp(
+  `(?<![A-Za-z])${DIGIT}{1,2}[hm](?: ?${DIGIT}{1,2}(?:min|[ms])){1,2}\\b`,
+  "g",
+);
+
+function replaceLookalikes(figure: string): string {
+  if (!/\d/.test(figure)) return figure;
+  return figure.replace(/./g, (character) => DIGITS_BY_LOOKALIKE[character] ?? character);
+}
+
+export function normalizeLine(text: string): string {
+  return normalizeText(text)
+    .replace(/(?<=\d) ?[:;] ?(?=\d\d)/g, ":")
+    .replace(SEPARATED_FIGURE, replaceLookalikes)
+    .replace(WORDED_FIGURE, replaceLookalikes)
+    .toLowerCase()
+    .replace(/^(\d{1,3}) ?([.,·]) ?(?=\d{1,2} ?(?:km|mi|$))/, "$1.");
+}

@@ -1,0 +1,128 @@
+// Finds, by position alone where possible, the figures that belong to something other than the run's summary.
+import type { Size } from "../math";
+import { findMinimum, getCenterY, isSameColumn, isSameRow, measureGap, measureVerticalGap } from "./geometry";
+import type { LabelledToken } from "./labels";
+import type { PageLine } from "./page-line";
+import type { TextFrame } from "./text-line";
+import { PERIOD_PATTERN } from "./vocabulary";
+
+/** As fractions of the width, so that they also hold for a long, scrolled screenshot. */
+const STATUS_BAR_HEIGHT = 0.12;
+const MAX_STATUS_TEXT_HEIGHT = 0.065;
+const MAX_SIMILAR_HEIGHT_RATIO = 1.3;
+/** In multiples of the text height; it spans one unrecognised row. */
+const MAX_TABLE_ROW_GAP = 5;
+const MIN_SERIES_LENGTH = 3;
+
+export type Region = "status-bar" | "table" | "axis" | "period-totals";
+
+export interface Figure extends LabelledToken {
+  region?: Region;
+}
+
+export function isInStatusBar(frame: TextFrame, { width, height }: Size): boolean {
+  const isAtTop = frame.top + frame.height <= width * STATUS_BAR_HEIGHT;
+  return height > width && isAtTop && frame.height <= width * MAX_STATUS_TEXT_HEIGHT;
+}
+
+function isSimilar(first: LabelledToken, second: LabelledToken): boolean {
+  const heightRatio = first.frame.height / second.frame.height;
+  return (
+    first.shape === second.shape &&
+    (first.unit === second.unit || !first.unit || !second.unit) &&
+    Math.max(heightRatio, 1 / heightRatio) <= MAX_SIMILAR_HEIGHT_RATIO
+  );
+}
+
+/** Chains of similar figures, each directly under the previous one. */
+function listColumns(tokens: readonly LabelledToken[]): LabelledToken[][] {
+  const columns: LabelledToken[][] = [];
+  for (const token of [...tokens].sort((first, second) => first.frame.top - second.frame.top)) {
+    const column = columns.find((cells) => {
+      const last = cells.at(-1);
+      if (!last || !isSimilar(last, token) || !isSameColumn(last.frame, token.frame)) return false;
+      return measureVerticalGap(last.frame, token.frame) <= token.frame.height * MAX_TABLE_ROW_GAP;
+    });
+    // Only a table's first cell has a label, so a labelled figure starts a new column.
+    if (column && !token.role) column.push(token);
+    else columns.unshift([token]);
+  }
+  return columns;
+}
+
+/** A list of statistics can stack three times or paces too, but it has one figure per row. */
+function listTableCells(tokens: readonly LabelledToken[]): LabelledToken[] {
+  const columns = listColumns(tokens).filter((column) => column.length >= MIN_SERIES_LENGTH);
+  const areParallel = (first: LabelledToken[], second: LabelledToken[]) =>
+    first.filter((cell) => second.some((other) => isSameRow(cell.frame, other.frame))).length >=
+    MIN_SERIES_LENGTH;
+  return columns
+    .filter(
+      (column) =>
+        column.length > MIN_SERIES_LENGTH ||
+        columns.some((other) => other !== column && areParallel(column, other)),
+    )
+    .flat();
+}
+
+function getOrdinalValue({ shape, parts }: LabelledToken): number {
+  return shape === "decimal"
+    ? Number(parts.join("."))
+    : parts.reduce((sum, part) => sum * 60 + Number(part), 0);
+}
+
+/** A chart's horizontal axis is a row of similar figures that rise in equal steps. */
+function isAxisTick(token: LabelledToken, tokens: readonly LabelledToken[]): boolean {
+  const values = tokens
+    .filter((other) => isSimilar(token, other) && isSameRow(token.frame, other.frame))
+    .sort((first, second) => first.frame.left - second.frame.left)
+    .map(getOrdinalValue);
+  if (values.length < MIN_SERIES_LENGTH) return false;
+  const steps = values.slice(1).map((value, index) => value - (values[index] ?? 0));
+  const smallestStep = Math.min(...steps);
+  // A step is doubled where a tick was not recognised.
+  const isRegular = (step: number) =>
+    [1, 2].some((multiple) => Math.abs(step / smallestStep - multiple) < 0.1);
+  return smallestStep > 0 && steps.every(isRegular);
+}
+
+/** The distance that a heading such as "This week" introduces, and the figures in its row. */
+function listPeriodTotals(tokens: readonly LabelledToken[], lines: readonly PageLine[]): LabelledToken[] {
+  const headings = [
+    ...lines.filter(({ text }) => PERIOD_PATTERN.test(text)),
+    ...tokens.filter(({ role, shape, unit }) => role === "run-count" && shape === "integer" && !unit),
+  ];
+  const distances = tokens.filter(({ unit, shape }) =>
+    unit ? unit === "km" || unit === "mi" : shape === "decimal",
+  );
+  return headings.flatMap((heading) => {
+    const total = findMinimum(distances, ({ frame }) => {
+      if (isSameRow(frame, heading.frame)) return 0;
+      return measureGap(frame, heading.frame) * (getCenterY(frame) < heading.frame.top ? 3 : 1);
+    });
+    return total ? tokens.filter((token) => isSameRow(token.frame, total.frame)) : [];
+  });
+}
+
+export function assignRegions(
+  tokens: readonly LabelledToken[],
+  lines: readonly PageLine[],
+  size: Size,
+): Figure[] {
+  const tableCells = new Set(listTableCells(tokens));
+
+  function findRegion(token: LabelledToken): Region | undefined {
+    if (isInStatusBar(token.frame, size) && !token.unit && token.role !== "duration") return "status-bar";
+    if (tableCells.has(token)) return "table";
+    return isAxisTick(token, tokens) ? "axis" : undefined;
+  }
+
+  const figures = tokens.map((token): Figure => ({ ...token, region: findRegion(token) }));
+  const periodTotals = listPeriodTotals(
+    figures.filter(({ region }) => region === undefined),
+    lines,
+  );
+  return figures.map((figure) =>
+    periodTotals.includes(figure) ? { ...figure, region: "period-totals" } : figure,
+  );
+}

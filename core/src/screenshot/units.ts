@@ -1,0 +1,43 @@
+// Recognises the unit that follows a figure or appears in its label, with its usual misreadings.
+import { KM_WORDS, METER_WORDS, MILE_WORDS } from "../runs/unit-words";
+
+/** `other` is the unit of a figure that the parser does not need, such as calories. */
+export type FigureUnit = "km" | "mi" | "m" | "/km" | "/mi" | "km/h" | "mph" | "other";
+
+const KM = `(?:${KM_WORDS}|krn|kn|knm|km[a-z]|kм|кm)`;
+const MILE = `(?:${MILE_WORDS}|ml(?!/))`;
+/** The slash is often read as a stroke letter, or lost after "min". */
+const PER = "(?:(?:mins?|мин|分钟|分|분|m)?\\.? ?(?:[/|\\\\]|per |pro )|min ?[il1]?|[il]) ?";
+
+const UNIT_SOURCES: [FigureUnit, string][] = [
+  ["km/h", `${KM} ?/ ?(?:hr?|u|t|j|sa|std|ч|小?[时時]|시)|kph|km[il]?h`],
+  ["mph", "mph|mi ?/ ?hr?"],
+  ["/km", PER + KM],
+  ["/mi", PER + MILE],
+  ["other", "k?cals?|kj|[bsrp]pm|bom|lpm|ms|[cm]m|ft|feet|yd|kg|lbs?|w|steps|m/s|/ ?min|/ ?[15]00 ?[my]d?"],
+  ["other", "%|°[cf]?|[千大]卡|步|歩|걸음|ккал"],
+  ["km", KM],
+  ["mi", MILE],
+  ["m", METER_WORDS],
+];
+
+function compileUnits(prefix: string): [FigureUnit, RegExp][] {
+  return UNIT_SOURCES.map(([unit, source]) => [unit, new RegExp(`${prefix}(?:${source})(?![a-zа-я])`)]);
+}
+
+const LEADING_UNIT_PATTERNS = compileUnits("^[ \"'!(]*");
+const EMBEDDED_UNIT_PATTERNS = compileUnits("(?<![a-zа-я])");
+
+/** The unit with which `text` starts. */
+export function matchLeadingUnit(text: string): { unit: FigureUnit; length: number } | undefined {
+  for (const [unit, pattern] of LEADING_UNIT_PATTERNS) {
+    const match = pattern.exec(text);
+    if (match) return { unit, length: match[0].length };
+  }
+  return undefined;
+}
+
+/** The unit anywhere in a label such as "distance (km)". */
+export function findUnit(text: string): FigureUnit | undefined {
+  return EMBEDDED_UNIT_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
+}
