@@ -1,4 +1,4 @@
-// A source's colour tags, and the filters that bring HDR footage to BT.709.
+// A source's colour tags, and the filters that bring its footage to BT.709.
 
 /** Values use ffmpeg's names. */
 export interface SourceColour {
@@ -47,5 +47,14 @@ export function buildToneMapFilters({ matrix, range, hdrTransfer }: SourceColour
     "tonemap=mobius:param=0.7:desat=0:peak=4.9",
     "zscale=t=bt709:m=bt709:r=tv",
     "format=yuv420p",
+  ];
+}
+
+/** Converts video to `REEL_COLOUR`; no filter when it already is. */
+export function buildColourFilters(colour: SourceColour): string[] {
+  if (colour.hdrTransfer) return buildToneMapFilters(colour);
+  if (colour.matrix === REEL_COLOUR.matrix && colour.range === REEL_COLOUR.range) return [];
+  return [
+    `colorspace=iall=bt709:ispace=${colour.matrix}:irange=${colour.range}:all=bt709:range=tv:format=yuv420p`,
   ];
 }

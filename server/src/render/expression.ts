@@ -21,3 +21,11 @@ export function buildStepExpression(variable: string, steps: readonly Step[]): s
   const changes = steps.filter((step, index) => step.value !== steps[index - 1]?.value);
   return buildSearchTree(variable, changes);
 }
+
+/** `values[variable]` for a frame counter; past the end, the last value. */
+export function buildTableExpression(variable: string, values: readonly number[]): string {
+  return buildStepExpression(
+    variable,
+    values.map((value, index) => ({ from: index, value })),
+  );
+}

@@ -144,27 +144,30 @@ export function streamFfprobe(
   return streamProgram("ffprobe", probeArguments, { signal });
 }
 
-/** Yields the output time of a `-progress` report when it changes; ffmpeg 7 keeps reporting while stalled. */
-async function* readOutputTimes(stdout: Duplex): AsyncGenerator<Buffer> {
-  let previousValue: string | undefined;
+/** Yields the lines of `-progress` reports that show an advance; ffmpeg 7 keeps reporting while stalled. */
+async function* readProgressLines(stdout: Duplex): AsyncGenerator<Buffer> {
+  const seenLines = new Set<string>();
   for await (const line of createInterface({ input: stdout })) {
-    const [key, value = ""] = line.split("=");
-    if (key !== "out_time_us" || value === previousValue) continue;
-    previousValue = value;
-    yield Buffer.from(value);
+    if (!/^(frame|out_time_us)=/.test(line) || seenLines.has(line)) continue;
+    seenLines.add(line);
+    yield Buffer.from(line);
   }
 }
 
-/** Runs a command that writes files. `onProgress` receives the output time reached. */
+/** Runs a command that writes files, and resolves to the number of video frames written. */
 export async function runFfmpeg(
   ffmpegArguments: readonly string[],
-  options: FfmpegOptions & { onProgress?(outputTimeMs: number): void } = {},
-): Promise<void> {
+  options: FfmpegOptions & { onProgress?(frameCount: number): void } = {},
+): Promise<number> {
   const allArguments = ["-nostdin", "-y", "-progress", "pipe:1", ...ffmpegArguments];
-  for await (const value of streamProgram("ffmpeg", allArguments, options, readOutputTimes)) {
-    const outputTimeMs = Number(value.toString()) / 1000;
-    if (outputTimeMs > 0) options.onProgress?.(outputTimeMs);
+  let frameCount = 0;
+  for await (const line of streamProgram("ffmpeg", allArguments, options, readProgressLines)) {
+    const [key, value] = line.toString().split("=");
+    if (key !== "frame") continue;
+    frameCount = Number(value);
+    options.onProgress?.(frameCount);
   }
+  return frameCount;
 }
 
 const REQUIRED_BUILD_FLAGS = ["--enable-libx264", "--enable-libzimg"];

@@ -1,6 +1,7 @@
 // Addresses source frames by time. Analysis and rendering share it, so both see the same frame.
 import { buildStepExpression } from "./expression";
 import type { MediaSource } from "./probe";
+import { FRAME_DURATION_MS } from "./timing";
 
 /** Index of the frame whose presentation time is nearest to `timeMs`. */
 export function findFrameIndex(source: MediaSource, timeMs: number): number {
@@ -32,7 +33,9 @@ export function formatSeconds(timeMs: number): string {
 /** Input options that decode the frames `firstIndex` to `lastIndex`. Filters see times relative to the seek. */
 export function buildSeekArguments(source: MediaSource, firstIndex: number, lastIndex: number): string[] {
   const seekMs = getFrameBoundary(source, firstIndex);
-  const durationArguments = ["-t", formatSeconds(getFrameTime(source, lastIndex + 1) - seekMs)];
+  // One output frame more, for the sound that plays under the last frame.
+  const endMs = getFrameTime(source, lastIndex + 1) + FRAME_DURATION_MS;
+  const durationArguments = ["-t", formatSeconds(endMs - seekMs)];
   return firstIndex === 0 ? durationArguments : ["-ss", formatSeconds(seekMs), ...durationArguments];
 }
 

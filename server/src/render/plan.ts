@@ -15,9 +15,9 @@ export type SceneTiming =
 export interface SceneLayer {
   /** Rendering cost grows with this area, so keep it close to what is drawn. */
   size: Size;
-  /** Top-left corner of the canvas in the output frame. */
+  /** Top-left corner of the canvas in the output frame; rounded down to even pixels (4:2:0 chroma). */
   getPosition(frameIndex: number): Point;
-  /** Draws on a cleared canvas. */
+  /** Draws on a cleared canvas. Frames may be asked for in any order. */
   drawFrame(context: SKRSContext2D, frameIndex: number): void;
   /** From this frame on, the picture and position no longer change and `drawFrame` is not called again. */
   staticFromFrameIndex?: number;

@@ -1,0 +1,68 @@
+// Feeds a scene's canvas layers to ffmpeg and composites them over the footage.
+import type { Size } from "@kilosnap/core/math";
+import { REEL_FORMAT } from "@kilosnap/core/reels/limits";
+import { createCanvas } from "@napi-rs/canvas";
+import { buildStepExpression } from "./expression";
+import { getPipeUrl } from "./ffmpeg";
+import type { PixelFormat } from "./frames";
+import type { SceneLayer } from "./plan";
+import type { Segment } from "./segments";
+
+export function buildRawInputArguments(
+  size: Size,
+  pixelFormat: PixelFormat,
+  pipeInputIndex: number,
+): string[] {
+  return [
+    ...["-f", "rawvideo", "-pixel_format", pixelFormat, "-video_size", `${size.width}x${size.height}`],
+    ...["-framerate", String(REEL_FORMAT.framesPerSecond), "-i", getPipeUrl(pipeInputIndex)],
+  ];
+}
+
+export function getCanvasSize({ size }: SceneLayer): Size {
+  return { width: 2 * Math.ceil(size.width / 2), height: 2 * Math.ceil(size.height / 2) };
+}
+
+/** The scene's frames that are drawn for `segment`; `overlay` repeats the last of them. */
+function listDrawnFrames(layer: SceneLayer, { firstFrameIndex, frameCount }: Segment): number[] {
+  const staticIndex = layer.staticFromFrameIndex ?? Infinity;
+  const firstIndex = Math.min(firstFrameIndex, staticIndex);
+  const lastIndex = Math.min(firstFrameIndex + frameCount - 1, staticIndex);
+  return Array.from({ length: lastIndex - firstIndex + 1 }, (_, offset) => firstIndex + offset);
+}
+
+/** Draws each frame when ffmpeg is ready for it, as RGBA with straight alpha. */
+export function* drawLayerFrames(layer: SceneLayer, segment: Segment): Generator<Uint8Array> {
+  const { width, height } = getCanvasSize(layer);
+  const context = createCanvas(width, height).getContext("2d");
+  for (const frameIndex of listDrawnFrames(layer, segment)) {
+    context.clearRect(0, 0, width, height);
+    context.save();
+    layer.drawFrame(context, frameIndex);
+    context.restore();
+    const { data } = context.getImageData(0, 0, width, height);
+    yield new Uint8Array(data.buffer, data.byteOffset, data.byteLength);
+  }
+}
+
+/** Continues an open filter chain with `layer`, which is ffmpeg's input `inputIndex`, on top. */
+export function appendLayerFilters(
+  graph: string,
+  layer: SceneLayer,
+  segment: Segment,
+  inputIndex: number,
+): string {
+  const positions = listDrawnFrames(layer, segment).map((frameIndex) => layer.getPosition(frameIndex));
+  const [x, y] = (["x", "y"] as const).map((axis) => {
+    const steps = positions.map((position, index) => ({
+      from: (index - 0.5) / REEL_FORMAT.framesPerSecond,
+      value: Math.round(position[axis]),
+    }));
+    return buildStepExpression("t", steps);
+  });
+  return [
+    `${graph}[below${inputIndex}]`,
+    `[${inputIndex}:v]scale=out_color_matrix=bt709:out_range=tv:flags=area,format=yuva420p[layer${inputIndex}]`,
+    `[below${inputIndex}][layer${inputIndex}]overlay='${x}':'${y}'`,
+  ].join(";");
+}
