@@ -1,5 +1,6 @@
 // Asks the backend which of a run's photos are worth sharing.
 import { BEST_CUTS_LIMITS } from "@kilosnap/core/api/best-cuts";
+import { selectSpread } from "@kilosnap/core/spread";
 import pLimit from "p-limit";
 import type { Adapters } from "../adapters/adapters.types";
 import type { BestCutsUpload, TransferOptions } from "../adapters/backend.types";
@@ -15,13 +16,6 @@ const JPEG_OPTIONS = { maxLongSide: BEST_CUTS_LIMITS.uploadLongSide, quality: 0.
 const ENCODE_CONCURRENCY = 2;
 /** The share of the reported progress that encoding takes; uploading takes the rest. */
 const ENCODE_PROGRESS_SHARE = 0.7;
-
-/** At most `maxCount` evenly spaced items, the first and the last among them. */
-function selectSpread<Item>(items: readonly Item[], maxCount: number): Item[] {
-  const step = Math.max(1, (items.length - 1) / (maxCount - 1));
-  const indexes = new Set(Array.from({ length: maxCount }, (_, position) => Math.round(position * step)));
-  return items.filter((_, index) => indexes.has(index));
-}
 
 /** Leaves out the photos that cannot be read. The `assetId` is the index, so no library id is sent. */
 async function encodeUploads(

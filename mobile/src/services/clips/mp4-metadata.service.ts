@@ -54,8 +54,12 @@ async function blankBox(files: ByteAccess, path: string, box: Box): Promise<void
 
 async function listChildBoxes(files: ByteAccess, path: string, parent: Box): Promise<Box[]> {
   const boxes: Box[] = [];
-  for (let offset = parent.contentOffset; offset + HEADER_BYTES <= parent.endOffset; ) {
-    const box = parseBoxHeader(await files.readBytes(path, offset, LARGE_HEADER_BYTES), offset, parent.endOffset);
+  for (let offset = parent.contentOffset; offset + HEADER_BYTES <= parent.endOffset;) {
+    const box = parseBoxHeader(
+      await files.readBytes(path, offset, LARGE_HEADER_BYTES),
+      offset,
+      parent.endOffset,
+    );
     boxes.push(box);
     offset = box.endOffset;
   }

@@ -18,12 +18,16 @@ const USER_MESSAGES: Partial<Record<string, string>> = {
   mail_unavailable: "We couldn’t send the e-mail. Please try again in a moment.",
 } satisfies Partial<Record<BackendErrorCode, string>>;
 
+export function describeBackendErrorCode(code: string): string {
+  return USER_MESSAGES[code] ?? DEFAULT_USER_MESSAGE;
+}
+
 export class BackendError extends UserFacingError {
   /** A `BackendErrorCode`, or a code that only a later server knows. */
   readonly code: string;
 
   constructor(code: string, message: string) {
-    super(message, USER_MESSAGES[code] ?? DEFAULT_USER_MESSAGE);
+    super(message, describeBackendErrorCode(code));
     this.code = code;
   }
 }

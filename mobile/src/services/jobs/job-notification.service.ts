@@ -82,5 +82,7 @@ export async function scheduleJobReminders(notifier: Notifier): Promise<void> {
 }
 
 export async function cancelJobReminders(notifier: Notifier): Promise<void> {
-  await Promise.all(listUnannouncedJobs().map((job) => cancelJobNotification(notifier, job.request.projectId)));
+  await Promise.all(
+    listUnannouncedJobs().map((job) => cancelJobNotification(notifier, job.request.projectId)),
+  );
 }

@@ -168,7 +168,8 @@ async function handleError(
   const isInterruptible = error instanceof ClipError || hasErrorCode(error, "network", "timeout");
   if (wasInBackground && isInterruptible) return;
 
-  if (error instanceof ClipError) return failJob(adapters, attempt, { code: error.code, clipId: error.clipId });
+  if (error instanceof ClipError)
+    return failJob(adapters, attempt, { code: error.code, clipId: error.clipId });
   return failJob(adapters, attempt, { code: error instanceof BackendError ? error.code : "device_error" });
 }
 

@@ -1,4 +1,5 @@
 // Starts, retries, cancels and reconciles render jobs.
+import { findJobRuleViolation } from "@kilosnap/core/reels/job-rules";
 import { jobStore, type Job } from "../../store/jobs.store";
 import { getReelProject } from "../../store/projects.store";
 import type { Backend } from "../adapters/backend.types";
@@ -29,6 +30,9 @@ export async function startJob(adapters: JobAdapters, projectId: string): Promis
     throw new UserFacingError(`No reel project with id=${projectId}`, "This project has been deleted.");
   }
   const request = createJobRequest(project);
+  const violation = findJobRuleViolation(request);
+  if (violation) throw new UserFacingError(`Job request breaks rule=${violation.code}`, violation.message);
+
   const previousJob = jobStore.getRecord(projectId);
   const isSameRequest = JSON.stringify(previousJob?.request) === JSON.stringify(request);
   const remoteId = isSameRequest && previousJob?.stage.name !== "saved" ? previousJob?.remoteId : undefined;

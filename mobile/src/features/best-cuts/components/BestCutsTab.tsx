@@ -54,7 +54,9 @@ export function BestCutsTab({ run, onPick, onChooseManually }: BestCutsTabProps)
   }
   if (photosQuery.isPending) return <LoadingState message="Looking through your library…" />;
   if (photosQuery.isError) {
-    return <ErrorState title="Your library didn’t load" error={photosQuery.error} onRetry={photosQuery.refetch} />;
+    return (
+      <ErrorState title="Your library didn’t load" error={photosQuery.error} onRetry={photosQuery.refetch} />
+    );
   }
   if (photos.length === 0 || suggestions.data?.length === 0) {
     return (
@@ -79,7 +81,11 @@ export function BestCutsTab({ run, onPick, onChooseManually }: BestCutsTabProps)
   }
   if (suggestions.isFetching) {
     return (
-      <EmptyState icon="creation" title="Finding your best cuts" message="Comparing focus, light and framing…">
+      <EmptyState
+        icon="creation"
+        title="Finding your best cuts"
+        message="Comparing focus, light and framing…"
+      >
         <ProgressBar label="Finding your best cuts" fraction={progress} />
         <Button variant="plain" label="Choose one myself" onPress={onChooseManually} />
       </EmptyState>
