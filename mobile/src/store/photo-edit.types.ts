@@ -1,12 +1,11 @@
 // The stored edit of a photo project.
-import { overlayOptionsSchema } from "@kilosnap/core/overlay/options";
+import { compositionSchema } from "@kilosnap/core/photo/composition";
 import { z } from "zod";
 import { fileNameSchema } from "./file-name.types";
 
-export const photoEditSchema = z.object({
+export const photoEditSchema = compositionSchema.extend({
   /** The draft's own upright, location-free copy of the photo. */
   photo: z.object({ fileName: fileNameSchema, width: z.int().positive(), height: z.int().positive() }),
-  overlay: overlayOptionsSchema,
 });
 export type PhotoEdit = z.infer<typeof photoEditSchema>;
 

@@ -8,6 +8,11 @@ export const fixedColors = {
   white: "#FFFFFF",
   black: "#000000",
   scrim: "rgba(0, 0, 0, 0.6)",
+  /** Outlines recognised text; visible on white and on black. */
+  textMark: "#5A9E0F",
+  /** Behind overlay previews: both white and black shapes show on it. */
+  overlayBackdrop: "#3F3A5A",
+  checkerboard: "#7C828D",
 } as const;
 
 const lightColors = {
