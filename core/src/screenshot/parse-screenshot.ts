@@ -1,6 +1,6 @@
 // Reads one run's distance, time, pace and start from recognised lines. It has no per-app templates.
 import type { Size } from "../math";
-import type { Unit } from "../runs/run";
+import { METERS_PER_UNIT, type RunTotals, type Unit } from "../runs/run";
 import { listCandidates } from "./candidates";
 import { getDistanceM, isWeakRate, rankCombinations, type Combination } from "./combinations";
 import { findFlag, type FigureFlag } from "./flags";
@@ -41,8 +41,8 @@ export interface ScreenshotReading {
   startAt: StartReading;
   /** The unit in which the picture shows the distance. */
   unit: Unit;
-  /** The picture's own average pace. */
-  pace: { secondsPerUnit: number; unit: Unit; frame: TextFrame } | null;
+  /** The picture's own average pace, as the time for one kilometre or mile. */
+  pace: (RunTotals & { frame: TextFrame }) | null;
 }
 
 const UNREADABLE: FigureReading = { value: null, flag: "unreadable", frame: null };
@@ -104,6 +104,8 @@ export function parseScreenshot(screenshot: Screenshot, options: ParseOptions): 
     durationS: duration ? { value: duration.value, flag, frame: duration.figure.frame } : UNREADABLE,
     startAt: readStartTime(startLines, duration?.value ?? 0, options),
     unit,
-    pace: pace ? { secondsPerUnit: pace.value, unit: pace.unit ?? unit, frame: pace.figure.frame } : null,
+    pace: pace
+      ? { distanceM: METERS_PER_UNIT[pace.unit ?? unit], durationS: pace.value, frame: pace.figure.frame }
+      : null,
   };
 }

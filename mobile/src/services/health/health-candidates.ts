@@ -36,11 +36,17 @@ export function classifyRuns(
     const interval = getRunInterval(run);
     const isSameRun = (other: Interval) => isSameActivity(interval, other);
     if (claimedIntervals.some(isSameRun)) return { run, status: "duplicate" };
-    if (seenRuns[run.healthUuid]?.status === "handled" || handledIntervals.some(isSameRun)) {
-      return { run, status: "declined" };
-    }
     claimedIntervals.push(interval);
-    return { run, status: "available" };
+    const isDeclined = seenRuns[run.healthUuid]?.status === "handled" || handledIntervals.some(isSameRun);
+    return { run, status: isDeclined ? "declined" : "available" };
   });
   return sortNewestFirst(candidates, ({ run }) => run.startAt);
+}
+
+/** The ids that are ticked after a tap on `candidate`. Ticking a run unticks its other recordings. */
+export function toggleCandidate(selectedRuns: readonly Run[], { run }: ImportCandidate): string[] {
+  const otherIds = selectedRuns
+    .filter((other) => other.id !== run.id && !isSameActivity(getRunInterval(other), getRunInterval(run)))
+    .map(({ id }) => id);
+  return selectedRuns.some(({ id }) => id === run.id) ? otherIds : [...otherIds, run.id];
 }

@@ -7,6 +7,11 @@ import { saveRun } from "../run.service";
 import { classifyRuns, type ImportCandidate } from "./health-candidates";
 import { mapHealthRun, type ImportedRun } from "./health-run.mapper";
 
+/** iOS hides a denial, so there it appears as `empty`. */
+export type HealthBlocker = "unavailable" | "update-required" | "denied" | "empty";
+
+export type HealthListing = { status: HealthBlocker } | { status: "ready"; candidates: ImportCandidate[] };
+
 function findStoredRun(healthUuid: string): Run | undefined {
   return runStore.listRecords().find((run) => run.healthUuid === healthUuid);
 }
@@ -35,6 +40,18 @@ export async function readImportCandidates(
   const runs = healthRuns.map(mapHealthRun);
   await repairStoredRuns(runs);
   return classifyRuns(runs, runStore.listRecords(), healthSyncStore.getValue().seenRuns);
+}
+
+/** For the import screen: unlike the automatic check, it shows the permission prompt if there has been none. */
+export async function readHealthListing(health: HealthReader): Promise<HealthListing> {
+  const availability = await health.getAvailability();
+  if (availability !== "available") return { status: availability };
+  const currentPermission = await health.getPermission();
+  const permission =
+    currentPermission === "undetermined" ? await health.requestPermission() : currentPermission;
+  if (permission !== "granted") return { status: "denied" };
+  const candidates = await readImportCandidates(health);
+  return candidates.length === 0 ? { status: "empty" } : { status: "ready", candidates };
 }
 
 /** Saves `selectedRuns`. The other `offeredRuns` were left unticked and never count as new again. */

@@ -1,4 +1,5 @@
 // Tells the runner about runs in the health store that still await a choice.
+import { formatCount } from "@kilosnap/core/text";
 import { Notice } from "../../../components/Notice";
 import { useAppNavigation } from "../../../navigation/routes";
 import { usePendingRunCount } from "../../../store/health-sync.store";
@@ -10,7 +11,7 @@ export function NewRunsNotice() {
   return (
     <Notice
       icon="heart-pulse"
-      message={`${runCount === 1 ? "1 run" : `${runCount} runs`} found in Health`}
+      message={`${formatCount(runCount, "run")} found in Health`}
       action={{ label: "Review", onPress: () => navigation.navigate("HealthImport") }}
     />
   );
