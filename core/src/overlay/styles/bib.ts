@@ -34,6 +34,8 @@ export function buildBibScene({ run, headline, details, hasDate, accent }: Overl
     measureText(footer) + 4 * PIN_HOLE.inset,
   );
   const band = { x: 0, width, height: BAND_HEIGHT };
+  // The field reaches one unit under each band, so that anti-aliasing leaves no seam.
+  const field = { x: 0, y: BAND_HEIGHT - 1, width, height: HEIGHT - 2 * BAND_HEIGHT + 2 };
   const headerMiddle = BAND_HEIGHT / 2;
   const footerMiddle = HEIGHT - BAND_HEIGHT / 2;
   const drawCentered = (spans: TextSpan[], size: number, middle: number, color: string) =>
@@ -41,10 +43,7 @@ export function buildBibScene({ run, headline, details, hasDate, accent }: Overl
 
   return createScene({ width, height: HEIGHT }, [
     ...drawCardShadow(createRectangle({ x: 0, y: 0, width, height: HEIGHT }, CORNER_RADIUS)),
-    {
-      outline: createRectangle({ x: 0, y: headerMiddle, width, height: HEIGHT - BAND_HEIGHT }),
-      color: white,
-    },
+    { outline: createRectangle(field), color: white },
     { outline: createRectangle({ ...band, y: 0 }, [CORNER_RADIUS, CORNER_RADIUS, 0, 0]), color: accent.fill },
     {
       outline: createRectangle({ ...band, y: HEIGHT - BAND_HEIGHT }, [0, 0, CORNER_RADIUS, CORNER_RADIUS]),
