@@ -2,6 +2,7 @@
 import { createAccountService } from "./account/account.service";
 import { createAuthService } from "./auth/auth.service";
 import { createBackupService } from "./backup/backup.service";
+import { bestCutsRoutes } from "./bestcuts/best-cuts.routes";
 import { readServerConfig } from "./config";
 import { pingDatabase } from "./db/database";
 import { createApi } from "./http/api";
@@ -28,6 +29,7 @@ await runService("The Kilosnap server", async () => {
     account: createAccountService(resources, config.AUTH_SECRET),
     jobs: createJobService(resources, jobEnds),
     backup: createBackupService(resources, config.BACKUP_QUOTA_BYTES),
+    bestCutsRoutes,
     checkHealth: () => pingDatabase(database),
   });
 

@@ -2,6 +2,7 @@
 import type { JobClip, JobRequest } from "../api/jobs";
 import { countCompletedKm, METERS_PER_KM, RUN_LIMITS, type RunStats } from "../runs/run";
 import { isClipTooLong, REEL_LIMITS } from "./limits";
+import { getSceneDurations } from "./scene-lengths";
 import { TEMPLATES } from "./templates";
 
 export type JobRuleCode =
@@ -25,9 +26,6 @@ export interface JobRuleViolation {
 type JobRule = (request: JobRequest) => JobRuleViolation | undefined;
 
 const MAX_OTHER_RUN_COUNT = 500;
-
-/** The length that a clip without trims must at least be able to get. */
-const MIN_AUTOMATIC_SCENE_MS = REEL_LIMITS.minTrimDurationMs;
 
 const checkClipCount: JobRule = ({ kind, clips }) => {
   const { name, minClips, maxClips } = TEMPLATES[kind];
@@ -95,19 +93,13 @@ const checkKmSlots: JobRule = ({ kind, clips, run }) => {
   return { code: "km_slots", message: "KM Splits takes one clip for each completed km." };
 };
 
-/** Undefined when the clip has no `trimEndMs`, since its length is then known only to the renderer. */
-function getTrimDurationMs({ trimStartMs = 0, trimEndMs }: JobClip): number | undefined {
-  return trimEndMs === undefined ? undefined : trimEndMs - trimStartMs;
-}
-
 const checkTrims: JobRule = ({ clips }) => {
-  for (const clip of clips) {
-    const { assetId } = clip;
-    if (isClipTooLong(clip.trimEndMs ?? clip.trimStartMs ?? 0)) {
+  for (const { assetId, trimStartMs = 0, trimEndMs } of clips) {
+    if (isClipTooLong(trimEndMs ?? trimStartMs)) {
       const message = `A clip can be up to ${REEL_LIMITS.maxClipDurationMs / 1000} seconds long.`;
       return { code: "invalid_trim", message, assetId };
     }
-    if ((getTrimDurationMs(clip) ?? Infinity) < REEL_LIMITS.minTrimDurationMs) {
+    if (trimEndMs !== undefined && trimEndMs - trimStartMs < REEL_LIMITS.minTrimDurationMs) {
       const message = `Keep at least ${REEL_LIMITS.minTrimDurationMs / 1000} seconds of each clip.`;
       return { code: "invalid_trim", message, assetId };
     }
@@ -115,11 +107,25 @@ const checkTrims: JobRule = ({ clips }) => {
   return undefined;
 };
 
-const checkReelDuration: JobRule = ({ clips }) => {
-  const durationMs = clips.reduce(
-    (sum, clip) => sum + (getTrimDurationMs(clip) ?? MIN_AUTOMATIC_SCENE_MS),
-    0,
-  );
+/** The scene lengths that follow from the request alone. The renderer checks the rest, once it has the clips. */
+function getKnownSceneDurations(request: JobRequest): number[] {
+  const clips = sortClipsForPlayback(request);
+  const hasOverlay = request.overlay !== undefined;
+  switch (request.kind) {
+    case "kmsplits":
+    case "autoedit":
+      return getSceneDurations(clips, hasOverlay);
+    case "free":
+      // An untrimmed clip plays whole, for a length that only its file tells.
+      return getSceneDurations(clips, hasOverlay).filter((_, index) => clips[index]?.trimEndMs !== undefined);
+    default:
+      // The other templates choose short scenes from within the trims.
+      return [];
+  }
+}
+
+const checkReelDuration: JobRule = (request) => {
+  const durationMs = getKnownSceneDurations(request).reduce((sum, sceneMs) => sum + sceneMs, 0);
   if (durationMs <= REEL_LIMITS.maxReelDurationMs) return undefined;
   const message = `A reel can be up to ${REEL_LIMITS.maxReelDurationMs / 1000} seconds long. Trim some clips.`;
   return { code: "reel_too_long", message };

@@ -10,6 +10,7 @@ import type { Mailbox } from "../../mailbox/mailbox";
 import { createLocalSettings } from "../server-process";
 import { createFakeAuthService } from "./fake-auth";
 import { createFakeBackupService } from "./fake-backup";
+import { fakeBestCutsRoutes } from "./fake-best-cuts";
 import { createFakeJobService } from "./fake-jobs";
 import { generateSampleReel } from "./sample-reel";
 
@@ -34,6 +35,7 @@ export async function startFakeBackend(mailbox: Mailbox): Promise<{ url: string;
     jobs,
     backup,
     account: { deleteAccount },
+    bestCutsRoutes: fakeBestCutsRoutes,
     checkHealth: () => Promise.resolve(),
   });
   return {

@@ -58,6 +58,8 @@ export interface Tables {
     /** The only attempt that may still write this clip's outcome. */
     attempt_id: string | null;
     heartbeat_at: Date | null;
+    /** The clip's length in the reel; 0 until its scenes are planned. */
+    planned_duration_ms: Generated<number>;
     rendered_clip: NullableJson<RenderedClip>;
   };
   /** Per project: at most one complete version, and the newer ones that still lack media. */

@@ -1,10 +1,10 @@
 // Assembles the HTTP API from its routes and the services behind them.
 import { setMaxListeners } from "node:events";
-import rateLimit from "@fastify/rate-limit";
+import rateLimit, { type RateLimitOptions } from "@fastify/rate-limit";
 import fastifyStatic from "@fastify/static";
 import { JOB_EXPIRY_MS } from "@kilosnap/core/api/jobs";
 import { millisecondsInHour } from "date-fns/constants";
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from "fastify";
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyPluginAsync } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { accountRoutes } from "../account/account.routes";
 import type { AccountService } from "../account/account.service";
@@ -25,6 +25,7 @@ export interface ApiServices {
   account: AccountService;
   jobs: JobService;
   backup: BackupService;
+  bestCutsRoutes: FastifyPluginAsync<{ rateLimit: RateLimitOptions }>;
   /** Rejects when the API cannot serve. */
   checkHealth(): Promise<void>;
 }
@@ -53,7 +54,7 @@ export async function createApi(
   logger: FastifyBaseLogger,
   services: ApiServices,
 ): Promise<FastifyInstance> {
-  const { auth, account, jobs, backup } = services;
+  const { auth, account, jobs, backup, bestCutsRoutes } = services;
   const api = Fastify({
     loggerInstance: logger,
     trustProxy: config.TRUSTED_PROXIES,
@@ -91,6 +92,7 @@ export async function createApi(
     await signedIn.register(signOutRoutes, { auth });
     await signedIn.register(accountRoutes, { account });
     await signedIn.register(backupRoutes, { backup });
+    await signedIn.register(bestCutsRoutes, { rateLimit: limitPerUser(config.BEST_CUTS_PER_HOUR) });
     await signedIn.register(jobRoutes, {
       jobs,
       closingSignal,

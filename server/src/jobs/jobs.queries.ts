@@ -81,6 +81,10 @@ export async function insertJob(transaction: Transaction, userId: string, reques
   return id;
 }
 
+export function selectClips(database: Database, jobId: string) {
+  return database.selectFrom("job_clips").where("job_id", "=", jobId).orderBy("clip_index");
+}
+
 export function buildClipUpdate(
   database: Database,
   { jobId, clipIndex }: { jobId: string; clipIndex: number },
@@ -90,11 +94,7 @@ export function buildClipUpdate(
 
 /** Derives an open job's state from its clips. The caller holds the job's lock. */
 export async function refreshOpenState(transaction: Transaction, jobId: string): Promise<void> {
-  const clips = await transaction
-    .selectFrom("job_clips")
-    .select(["is_uploaded", "attempt_id"])
-    .where("job_id", "=", jobId)
-    .execute();
+  const clips = await selectClips(transaction, jobId).select(["is_uploaded", "attempt_id"]).execute();
   if (clips.some((clip) => !clip.is_uploaded)) return;
   const state = clips.some((clip) => clip.attempt_id !== null) ? "processing" : "queued";
   await transaction.updateTable("jobs").set({ state }).where("id", "=", jobId).execute();

@@ -9,7 +9,7 @@ import { getDatabaseTime, type Database } from "../db/database";
 import type { Resources } from "../process/resources";
 import { storageKeys } from "../storage/media-storage";
 import type { RenderedClip } from "../templates/reel-renderer";
-import { buildClipUpdate, lockOpenJob, refreshOpenState } from "./jobs.queries";
+import { buildClipUpdate, lockOpenJob, refreshOpenState, selectClips } from "./jobs.queries";
 import type { RenderTask } from "./render-queue";
 
 export interface RenderAttempt extends RenderTask {
@@ -61,6 +61,13 @@ export async function sendHeartbeat({ database }: Resources, attempt: RenderAtte
   return numUpdatedRows > 0n;
 }
 
+/** Resolves to the planned durations of all the job's clips, this one included. */
+export async function savePlannedDuration(database: Database, attempt: RenderAttempt, durationMs: number) {
+  await buildAttemptUpdate(database, attempt).set({ planned_duration_ms: durationMs }).execute();
+  const clips = await selectClips(database, attempt.jobId).select("planned_duration_ms").execute();
+  return clips.map((clip) => clip.planned_duration_ms);
+}
+
 /** Excludes an attempt from the limit when neither the clip nor the renderer caused its end. */
 export async function refundAttempt({ database }: Resources, attempt: RenderAttempt): Promise<void> {
   await buildAttemptUpdate(database, attempt)
@@ -70,12 +77,7 @@ export async function refundAttempt({ database }: Resources, attempt: RenderAtte
 
 /** Undefined while a clip remains to be rendered. */
 export async function findAllRenderedClips(database: Database, jobId: string) {
-  const clips = await database
-    .selectFrom("job_clips")
-    .select("rendered_clip")
-    .where("job_id", "=", jobId)
-    .orderBy("clip_index")
-    .execute();
+  const clips = await selectClips(database, jobId).select("rendered_clip").execute();
   const renderedClips = clips.map((clip) => clip.rendered_clip);
   return renderedClips.length > 0 && renderedClips.every((clip) => clip !== null) ? renderedClips : undefined;
 }

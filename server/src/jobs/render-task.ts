@@ -7,13 +7,14 @@ import { isDatabaseUnavailable } from "../db/database";
 import { startRepeating } from "../process/repeat";
 import type { Resources } from "../process/resources";
 import { isDiskFull, storageKeys } from "../storage/media-storage";
-import { assembleReel, renderClip } from "../templates/reel-renderer";
+import { assembleReel, assertReelDuration, renderClip } from "../templates/reel-renderer";
 import { JobError } from "./job-error";
 import { endJob } from "./job-lifecycle";
 import {
   claimClip,
   findAllRenderedClips,
   refundAttempt,
+  savePlannedDuration,
   saveRenderedClip,
   sendHeartbeat,
   type RenderAttempt,
@@ -44,10 +45,13 @@ async function renderAndAssemble(
   const attemptDirectory = storage.getPath(storageKeys.getAttemptDirectory(jobId, attempt.attemptId));
   await mkdir(attemptDirectory);
 
+  // Untrimmed clips that add up to too long a reel fail before they are encoded.
+  const onPlanned = async (durationMs: number) =>
+    assertReelDuration(await savePlannedDuration(database, attempt, durationMs));
   const renderAndSave = async () => {
     const inputPath = storage.getPath(storageKeys.getJobInput(jobId, clipIndex));
-    const options = { request, clipIndex, inputPath, workDirectory: attemptDirectory, signal, onProgress };
-    return saveRenderedClip(resources, attempt, await renderClip(options));
+    const options = { request, clipIndex, inputPath, workDirectory: attemptDirectory, signal };
+    return saveRenderedClip(resources, attempt, await renderClip({ ...options, onPlanned, onProgress }));
   };
   const renderedClips = await (attempt.isClipRendered
     ? findAllRenderedClips(database, jobId)

@@ -29,6 +29,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       attempt_count integer not null default 0,
       attempt_id uuid,
       heartbeat_at timestamptz,
+      planned_duration_ms real not null default 0,
       rendered_clip json,
       primary key (job_id, clip_index)
     );
