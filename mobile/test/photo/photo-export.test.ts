@@ -1,0 +1,67 @@
+// Capture results that only a phone produces: a blank image and a path without a scheme.
+import { describe, expect, jest, test } from "@jest/globals";
+import { CENTERED_CROP } from "@kilosnap/core/photo/frame";
+import type { View } from "react-native";
+import { captureRef } from "react-native-view-shot";
+import type { FileStore } from "../../src/services/adapters/files.types";
+import { captureViewAsJpeg } from "../../src/services/photo/capture.service";
+import { readLumaSample } from "../../src/services/photo/luma-sample.service";
+import { createExportFile, type CaptureImage } from "../../src/services/photo/photo-export.service";
+import type { PhotoEdit } from "../../src/store/photo-edit.types";
+
+jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn(), releaseCapture: jest.fn() }));
+jest.mock("../../src/services/photo/luma-sample.service", () => ({ readLumaSample: jest.fn() }));
+
+const EDIT = { photo: { width: 3024, height: 4032 }, frame: "original", crop: CENTERED_CROP } as PhotoEdit;
+const BLANK_SAMPLE = { width: 2, height: 1, values: Uint8Array.of(255, 255) };
+const DRAWN_SAMPLE = { width: 2, height: 1, values: Uint8Array.of(255, 20) };
+const SMALL_BYTE_COUNT = 50_000;
+
+function createFiles(byteCount = SMALL_BYTE_COUNT): FileStore {
+  return {
+    getUri: (path: string) => `file:///documents/${path}`,
+    getByteCount: async () => byteCount,
+    deletePath: jest.fn(),
+    importFile: jest.fn(),
+  } as Partial<FileStore> as FileStore;
+}
+
+describe("createExportFile", () => {
+  test("captures again at a smaller size after a blank capture", async () => {
+    jest.mocked(readLumaSample).mockResolvedValueOnce(BLANK_SAMPLE).mockResolvedValueOnce(DRAWN_SAMPLE);
+    const captureImage = jest.fn<CaptureImage>();
+
+    const { isReduced } = await createExportFile(createFiles(), EDIT, "photo", captureImage);
+
+    expect(isReduced).toBe(true);
+    expect(captureImage.mock.calls).toMatchObject([
+      [{ size: { width: 3024, height: 4032 } }],
+      [{ size: { width: 1536, height: 2048 } }],
+    ]);
+  });
+
+  test("fails with a message when every capture is blank", async () => {
+    jest.mocked(readLumaSample).mockResolvedValue(BLANK_SAMPLE);
+    await expect(
+      createExportFile(createFiles(), EDIT, "photo", jest.fn<CaptureImage>()),
+    ).rejects.toMatchObject({
+      userMessage: expect.stringContaining("Your draft is safe"),
+    });
+  });
+
+  test("accepts a small file that is not blank", async () => {
+    jest.mocked(readLumaSample).mockResolvedValue(DRAWN_SAMPLE);
+    const file = await createExportFile(createFiles(), EDIT, "photo", jest.fn<CaptureImage>());
+    expect(file).toEqual({ uri: expect.stringMatching(/\.jpg$/), mimeType: "image/jpeg", isReduced: false });
+  });
+});
+
+test.each(["/tmp/capture.jpg", "file:///tmp/capture.jpg"])(
+  "the capture result %s is imported as a file URI",
+  async (result) => {
+    jest.mocked(captureRef).mockResolvedValue(result);
+    const files = createFiles();
+    await captureViewAsJpeg(files, {} as View, "exports/photo.jpg");
+    expect(files.importFile).toHaveBeenCalledWith("file:///tmp/capture.jpg", "exports/photo.jpg");
+  },
+);
