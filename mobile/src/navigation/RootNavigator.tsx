@@ -2,6 +2,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { PrivacyScreen } from "../features/account/screens/PrivacyScreen";
 import { SignInScreen } from "../features/auth/screens/SignInScreen";
+import { FilmingGuideScreen } from "../features/filming/screens/FilmingGuideScreen";
+import { RecorderScreen } from "../features/filming/screens/RecorderScreen";
 import { JobStatusScreen } from "../features/jobs/screens/JobStatusScreen";
 import { PreviewScreen } from "../features/jobs/screens/PreviewScreen";
 import { OnboardingScreen } from "../features/onboarding/screens/OnboardingScreen";
@@ -34,6 +36,8 @@ export function RootNavigator() {
           <Stack.Screen name="PhotoPicker" component={PhotoPickerScreen} />
           <Stack.Screen name="PhotoEditor" component={PhotoEditorScreen} />
           <Stack.Screen name="ReelEditor" component={ReelEditorScreen} />
+          <Stack.Screen name="FilmingGuide" component={FilmingGuideScreen} />
+          <Stack.Screen name="Recorder" component={RecorderScreen} />
           <Stack.Screen name="Recap" component={RecapScreen} />
           <Stack.Screen name="ShoeHint" component={ShoeHintScreen} />
           <Stack.Screen name="JobStatus" component={JobStatusScreen} />

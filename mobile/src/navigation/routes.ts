@@ -29,6 +29,9 @@ export type StackParams = {
 
   /** Resumes `projectId`, or starts a new reel. Opens reel and recap drafts alike. */
   ReelEditor: { projectId: string } | { templateId: TemplateId; runId?: string };
+  /** A recording replaces the clip of `projectId`, or else starts a new draft. */
+  FilmingGuide: { templateId: TemplateId; runId?: string; projectId?: string };
+  Recorder: StackParams["FilmingGuide"];
   Recap: undefined;
   ShoeHint: { projectId: string };
 

@@ -1,0 +1,36 @@
+// A still frame of a clip.
+import { Image } from "expo-image";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { Icon } from "../../../components/Icon";
+import { useClipFrame } from "../../../hooks/reels/useClipMedia";
+import type { Clip } from "../../../store/reel-edit.types";
+import { createThemedStyles } from "../../../theme/useTheme";
+
+interface ClipThumbnailProps {
+  projectId: string;
+  clip: Clip;
+  /** Default: the frame that stands for the clip. */
+  timeMs?: number;
+  style: StyleProp<ViewStyle>;
+}
+
+export function ClipThumbnail({ projectId, clip, timeMs, style }: ClipThumbnailProps) {
+  const styles = useStyles();
+  const { data: frame, isError } = useClipFrame(projectId, clip, timeMs);
+  return (
+    <View aria-hidden style={[styles.thumbnail, style]}>
+      {frame && <Image alt="" source={frame.uri} transition={120} style={StyleSheet.absoluteFill} />}
+      {isError && <Icon name="image-broken-variant" size={18} color="muted" />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  thumbnail: {
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    pointerEvents: "none",
+    backgroundColor: colors.border,
+  },
+}));

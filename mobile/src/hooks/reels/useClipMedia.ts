@@ -1,0 +1,27 @@
+// The playable file and the still frames of a clip.
+import { useQuery } from "@tanstack/react-query";
+import { queryKeys } from "../../query/queryKeys";
+import { getClipUri } from "../../services/clips/clip.service";
+import { extractClipFrame, getPosterTime } from "../../services/reels/clip-frame.service";
+import type { Clip } from "../../store/reel-edit.types";
+import { useAdapters } from "../useAdapters";
+
+/** Stays the same while mounted, so that playback is not interrupted when the clip's own copy is finished. */
+export function useClipUri(projectId: string, clip: Clip) {
+  const adapters = useAdapters();
+  return useQuery({
+    queryKey: queryKeys.clipUri(clip.id),
+    queryFn: () => getClipUri(adapters, projectId, clip),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}
+
+export function useClipFrame(projectId: string, clip: Clip, timeMs = getPosterTime(clip)) {
+  const adapters = useAdapters();
+  return useQuery({
+    queryKey: queryKeys.clipFrame(clip.id, timeMs),
+    queryFn: () => extractClipFrame(adapters, projectId, clip, timeMs),
+    staleTime: Infinity,
+  });
+}
