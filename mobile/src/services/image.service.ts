@@ -1,6 +1,13 @@
-// Re-encodes pictures. The output is an upright JPEG without metadata, so it has no location.
+// Re-encodes pictures. The output is upright and has no metadata, so it has no location.
+// Each result is a temporary file; remove it with `FileStore.deleteTemporaryFile`.
 import type { Size } from "@kilosnap/core/math";
-import { ImageManipulator, SaveFormat, type ImageRef, type ImageResult } from "expo-image-manipulator";
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageRef,
+  type ImageResult,
+  type SaveOptions,
+} from "expo-image-manipulator";
 
 interface JpegOptions {
   /** Smaller pictures are not enlarged. */
@@ -32,16 +39,28 @@ async function limitLongSide(image: ImageRef, maxLongSide: number): Promise<Imag
   }
 }
 
-/** Resolves to a temporary file; remove it with `FileStore.deleteTemporaryFile`. */
-export async function encodeJpeg(sourceUri: string, options: JpegOptions): Promise<ImageResult> {
-  const image = await limitLongSide(await renderImage(sourceUri), options.maxLongSide);
+async function encodeImage(
+  sourceUri: string,
+  maxLongSide: number,
+  options: SaveOptions,
+): Promise<ImageResult> {
+  const image = await limitLongSide(await renderImage(sourceUri), maxLongSide);
   try {
-    return await image.saveAsync({
-      format: SaveFormat.JPEG,
-      compress: options.quality,
-      base64: options.includeBase64 ?? false,
-    });
+    return await image.saveAsync(options);
   } finally {
     image.release();
   }
+}
+
+export function encodeJpeg(sourceUri: string, options: JpegOptions): Promise<ImageResult> {
+  const { maxLongSide, quality, includeBase64 = false } = options;
+  return encodeImage(sourceUri, maxLongSide, {
+    format: SaveFormat.JPEG,
+    compress: quality,
+    base64: includeBase64,
+  });
+}
+
+export function encodePng(sourceUri: string, maxLongSide: number): Promise<ImageResult> {
+  return encodeImage(sourceUri, maxLongSide, { format: SaveFormat.PNG });
 }

@@ -75,6 +75,8 @@ export function createRecordStore<Data>(format: RecordFormat<Data>) {
   return { useStore, getRecord, listRecords, saveRecord, deleteRecord, retryUnsavedRecords };
 }
 
+export type RecordStore<Data> = ReturnType<typeof createRecordStore<Data>>;
+
 const SINGLE_RECORD_ID = "current";
 
 /** A store of exactly one record, such as the settings. */
