@@ -26,12 +26,6 @@ export interface Pose {
   region: Region;
 }
 
-export interface PoseEstimate {
-  pose: Pose;
-  /** `MASK_SIDE²` logits over the input region; positive on the body. */
-  maskLogits: Float32Array;
-}
-
 export const MASK_SIDE = 256;
 
 const INPUT_SIDE = 256;
@@ -121,13 +115,20 @@ export async function estimatePose(
   image: RgbImage,
   region: Region,
   variant: PoseModelVariant,
-): Promise<PoseEstimate | undefined> {
+): Promise<Pose | undefined> {
   const input = sampleRegion(image, region, INPUT_SIDE, [0, 1]);
-  const [landmarks, presence, maskLogits, heatmaps] = await MODEL_RUNNERS[variant](input);
-  if (!landmarks || !presence || !maskLogits || !heatmaps)
+  const [landmarks, presence, , heatmaps] = await MODEL_RUNNERS[variant](input);
+  if (!landmarks || !presence || !heatmaps)
     throw new Error("The landmark model returned fewer than 4 outputs");
   if ((presence[0] ?? 0) < MIN_PRESENCE) return undefined;
 
   const pose = decodePose(landmarks, heatmaps, region);
-  return getMeanConfidence(pose) >= MIN_MEAN_CONFIDENCE ? { pose, maskLogits } : undefined;
+  return getMeanConfidence(pose) >= MIN_MEAN_CONFIDENCE ? pose : undefined;
+}
+
+/** Resolves to `MASK_SIDE²` logits over `region`, positive on the body. */
+export async function estimateMask(image: RgbImage, region: Region): Promise<Float32Array> {
+  const [, , maskLogits] = await MODEL_RUNNERS.heavy(sampleRegion(image, region, INPUT_SIDE, [0, 1]));
+  if (!maskLogits) throw new Error("The landmark model returned fewer than 3 outputs");
+  return maskLogits;
 }

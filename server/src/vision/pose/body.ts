@@ -1,9 +1,6 @@
 // Measurements of one pose.
 import { lerp, type Point, type Rectangle, type Size } from "@kilosnap/core/math";
-import { type BodySide, type Joint, listJoints, type Pose } from "../models/pose-landmarker";
-
-export type Side = "left" | "right";
-export const SIDES: readonly Side[] = ["left", "right"];
+import type { BodySide, Joint, Pose } from "../models/pose-landmarker";
 
 const MIN_VISIBILITY = 0.5;
 /** A pose's region is this many times as tall as the person standing upright. */
@@ -31,22 +28,25 @@ export function getStature(pose: Pose): number {
   return pose.region.height / REGION_SIDE_PER_STATURE;
 }
 
-export function isInFrame({ x, y }: Point, frame: Size): boolean {
-  return x >= 0 && y >= 0 && x <= frame.width && y <= frame.height;
+export function getFrameArea({ width, height }: Size): Rectangle {
+  return { x: 0, y: 0, width, height };
+}
+
+export function containsPoint(area: Rectangle, { x, y }: Point): boolean {
+  return x >= area.x && y >= area.y && x <= area.x + area.width && y <= area.y + area.height;
 }
 
 /** The model also reports hidden joints; their positions are guesses. */
-export function isJointVisible(joint: Joint, frame: Size): boolean {
-  return joint.visibility >= MIN_VISIBILITY && isInFrame(joint, frame);
+export function isJointVisible(joint: Joint, area: Rectangle): boolean {
+  return joint.visibility >= MIN_VISIBILITY && containsPoint(area, joint);
 }
 
-export function getJointBounds(pose: Pose): Rectangle {
-  const joints = listJoints(pose);
-  const x = Math.min(...joints.map((joint) => joint.x));
-  const y = Math.min(...joints.map((joint) => joint.y));
-  const width = Math.max(...joints.map((joint) => joint.x)) - x;
-  const height = Math.max(...joints.map((joint) => joint.y)) - y;
-  return { x, y, width, height };
+export function getBounds(points: readonly Point[]): Rectangle {
+  const columns = points.map((point) => point.x);
+  const rows = points.map((point) => point.y);
+  const x = Math.min(...columns);
+  const y = Math.min(...rows);
+  return { x, y, width: Math.max(...columns) - x, height: Math.max(...rows) - y };
 }
 
 export function scaleRegion(

@@ -28,7 +28,7 @@ function isRegionAligned(region: Region, bodyRegion: Region): boolean {
  */
 export default async function fitPose({ image, region, variant }: FitPoseInput): Promise<Pose | undefined> {
   const first = await estimatePose(image, region, variant);
-  if (!first || isRegionAligned(region, first.pose.region)) return first?.pose;
-  const second = await estimatePose(image, first.pose.region, variant);
-  return second && isRegionAligned(first.pose.region, second.pose.region) ? second.pose : undefined;
+  if (!first || isRegionAligned(region, first.region)) return first;
+  const second = await estimatePose(image, first.region, variant);
+  return second && isRegionAligned(first.region, second.region) ? second : undefined;
 }

@@ -1,0 +1,78 @@
+// The scenes that Running Man Freeze and Spider Shot share: play to a pose, freeze under an effect, play on.
+import { lerp, type Rectangle } from "@kilosnap/core/math";
+import { getCropRectangle } from "../../render/framing";
+import type { SceneLayer, ScenePlan } from "../../render/plan";
+import type { MediaSource } from "../../render/probe";
+import { convertToFrames } from "../../render/timing";
+import { listJoints } from "../../vision/models/pose-landmarker";
+import { getBounds } from "../../vision/pose/body";
+import type { PoseSample, PoseTrack } from "../../vision/pose/track";
+import { addClosingStats } from "../stats-layer";
+import type { ClipContext, ClipPlan } from "../template";
+import { getEntranceProgress } from "./effect-layer";
+import { getSampleRange } from "./find-people";
+import { createFollowingScene, type CropPath, followTrack } from "./follow-track";
+import { getPlayedRange } from "./played-range";
+
+export interface Moment {
+  track: PoseTrack;
+  sample: PoseSample;
+}
+
+export interface FreezeEffect {
+  layers: SceneLayer[];
+  /** The grade that the footage under the layers fades to. */
+  grade: { brightness: number; saturation: number };
+}
+
+const FREEZE_DURATION_MS = 1600;
+const GRADE_FRAME_COUNT = 5;
+/** An untrimmed clip plays for this long on each side of the freeze, while the person is in it. */
+const PLAY_DURATION_MS = 2000;
+const ABSENCE_MARGIN_MS = 1000;
+
+function getCropPath(source: MediaSource, { track, sample }: Moment): CropPath {
+  const { x, width } = getBounds(listJoints(sample.pose));
+  return followTrack(source, track, { timeMs: sample.timeMs, x: x + width / 2 });
+}
+
+/** The part of the source, in pixels, that the frozen scene shows. */
+export function getFrozenCrop(source: MediaSource, moment: Moment): Rectangle {
+  return getCropRectangle(source, getCropPath(source, moment)(moment.sample.timeMs));
+}
+
+export async function planFrozenMoment(
+  context: ClipContext,
+  moment: Moment,
+  { layers, grade }: FreezeEffect,
+): Promise<ClipPlan> {
+  const { source } = context;
+  const atMs = moment.sample.timeMs;
+  const presence = getSampleRange(context, moment.track, ABSENCE_MARGIN_MS);
+  const { startMs, endMs } = getPlayedRange(context, {
+    startMs: Math.max(presence.startMs, atMs - PLAY_DURATION_MS),
+    endMs: Math.min(presence.endMs, atMs + PLAY_DURATION_MS),
+  });
+  const cropPath = getCropPath(source, moment);
+
+  const frozenScene: ScenePlan = {
+    ...createFollowingScene(source, { type: "freeze", atMs, durationMs: FREEZE_DURATION_MS }, cropPath),
+    getGrade(frameIndex) {
+      const progress = getEntranceProgress(frameIndex, GRADE_FRAME_COUNT);
+      return {
+        brightness: lerp(1, grade.brightness, progress),
+        saturation: lerp(1, grade.saturation, progress),
+      };
+    },
+    audio: "silent",
+    layers,
+  };
+  const scenes = [
+    frozenScene,
+    createFollowingScene(source, { type: "play", startMs: atMs, endMs }, cropPath),
+  ];
+  if (convertToFrames(atMs - startMs) > 0) {
+    scenes.unshift(createFollowingScene(source, { type: "play", startMs, endMs: atMs }, cropPath));
+  }
+  return { scenes: await addClosingStats(scenes, context) };
+}
