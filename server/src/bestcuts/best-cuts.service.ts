@@ -27,6 +27,7 @@ interface Group {
 /** The main person of each inspected photo, if it has one. */
 type Detections = ReadonlyMap<AnalysedPhoto, PersonBox | undefined>;
 
+/** Calls `getValue` once per item, since scores and similarities are costly. */
 function sortByDescending<Item>(items: readonly Item[], getValue: (item: Item) => number): Item[] {
   const entries = items.map((item) => ({ item, value: getValue(item) }));
   return entries.toSorted((first, second) => second.value - first.value).map(({ item }) => item);

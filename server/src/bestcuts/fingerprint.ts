@@ -1,19 +1,18 @@
 // Decides whether two photos show the same thing, regardless of blur, exposure and a small camera shift.
 import { CELL_COUNT, GRID_SIDE, type PhotoStatistics } from "./photo-statistics";
 
-export interface Fingerprint {
+export interface Fingerprint extends Pick<PhotoStatistics, "channels"> {
   /** The luma of each cell, less most of its row's mean: nearly all outdoor photos are bright at the top. */
   layout: Float32Array;
-  /** The share of red, green and blue in the whole photo. */
-  channelShares: number[];
 }
 
 const ROW_MEAN_WEIGHT = 0.8;
 const MAX_SHIFT_CELLS = 3;
 /** Added to variances and covariance, so that two featureless photos correlate. */
 const VARIANCE_FLOOR = 1;
-const MIN_CORRELATION = 0.7;
-const MAX_CHANNEL_SHARE_DISTANCE = 0.06;
+const MIN_CORRELATION = 0.63;
+const MAX_COLOUR_DISTANCE = 0.06;
+const CLIPPED_LEVEL = 245;
 
 function getMean(values: Float32Array): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
@@ -23,13 +22,12 @@ export function createFingerprint({ channels }: PhotoStatistics): Fingerprint {
   const layout = new Float32Array(CELL_COUNT).map((_, cellIndex) =>
     channels.reduce((sum, channel) => sum + (channel[cellIndex] ?? 0) / channels.length, 0),
   );
-  const channelTotal = channels.length * (getMean(layout) + 1);
   for (let rowStart = 0; rowStart < CELL_COUNT; rowStart += GRID_SIDE) {
     const row = layout.subarray(rowStart, rowStart + GRID_SIDE);
     const rowOffset = ROW_MEAN_WEIGHT * getMean(row);
     row.set(row.map((luma) => luma - rowOffset));
   }
-  return { layout, channelShares: channels.map((channel) => (getMean(channel) + 1) / channelTotal) };
+  return { layout, channels };
 }
 
 /** Pearson correlation of the cells that overlap when `second` is moved by the shift. */
@@ -54,11 +52,28 @@ function correlateLayouts(first: Float32Array, second: Float32Array, shiftX: num
   return getCovariance(sums.product, sums.first, sums.second) / Math.sqrt(firstVariance * secondVariance);
 }
 
+/** The distance between the photos' shares of red, green and blue. Clipped cells have lost their hue. */
+function measureColourDistance(first: Fingerprint, second: Fingerprint): number {
+  const weights = new Float32Array(CELL_COUNT).fill(1);
+  for (const channel of [...first.channels, ...second.channels]) {
+    channel.forEach((level, cellIndex) => {
+      if (level >= CLIPPED_LEVEL) weights[cellIndex] = 0;
+    });
+  }
+  const listShares = ({ channels }: Fingerprint) => {
+    const levels = channels.map((channel) =>
+      channel.reduce((sum, level, cellIndex) => sum + level * (weights[cellIndex] ?? 0), CELL_COUNT),
+    );
+    const total = levels.reduce((sum, level) => sum + level, 0);
+    return levels.map((level) => level / total);
+  };
+  const secondShares = listShares(second);
+  return Math.hypot(...listShares(first).map((share, index) => share - (secondShares[index] ?? 0)));
+}
+
+/** From 0 to 1. */
 export function measureSimilarity(first: Fingerprint, second: Fingerprint): number {
-  const shareDifferences = first.channelShares.map(
-    (share, index) => share - (second.channelShares[index] ?? 0),
-  );
-  if (Math.hypot(...shareDifferences) > MAX_CHANNEL_SHARE_DISTANCE) return 0;
+  if (measureColourDistance(first, second) > MAX_COLOUR_DISTANCE) return 0;
 
   let correlation = 0;
   for (let shiftY = -MAX_SHIFT_CELLS; shiftY <= MAX_SHIFT_CELLS; shiftY++) {

@@ -58,10 +58,12 @@ function sumFractions(histogram: Float32Array): number {
   return histogram.reduce((sum, fraction) => sum + fraction, 0);
 }
 
-function scoreExposure({ histogram }: PhotoStatistics): number {
+function scoreExposure({ histogram, channels }: PhotoStatistics): number {
   const medianLevel = findLevel(histogram, 0.5);
+  // A deep blue sky is fully exposed at a low luma, so the brightest channel counts too.
+  const channelPeaks = channels.map((channel) => Math.max(...channel));
   const factors = [
-    findLevel(histogram, HIGHLIGHT_PERCENTILE) / FULL_HIGHLIGHT_LEVEL,
+    Math.max(findLevel(histogram, HIGHLIGHT_PERCENTILE), ...channelPeaks) / FULL_HIGHLIGHT_LEVEL,
     1 - 0.5 * (1 - medianLevel / MIN_MEDIAN_LEVEL),
     1 - (0.4 * (medianLevel - MAX_MEDIAN_LEVEL)) / (255 - MAX_MEDIAN_LEVEL),
     1 - 0.8 * Math.sqrt(sumFractions(histogram.subarray(CLIPPED_LEVEL))),
