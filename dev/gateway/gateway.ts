@@ -3,11 +3,12 @@ import fastifyProxy from "@fastify/http-proxy";
 import fastifyStatic from "@fastify/static";
 import Fastify from "fastify";
 import type { Mailbox } from "../mailbox/mailbox";
+import { ocrRoutes } from "../ocr/ocr.routes";
 import { ensureSample, SAMPLES_DIRECTORY } from "../samples/generate";
 
 export type WebAppSource = { bundlerUrl: string; hasHotReload: boolean } | { buildDirectory: string };
 
-interface GatewayOptions {
+export interface GatewayOptions {
   /** 0 selects a free port. */
   port: number;
   webApp: WebAppSource;
@@ -28,6 +29,7 @@ export async function startGateway({ port, webApp, backendUrl, mailbox }: Gatewa
     return reply.sendFile(request.params.fileName);
   });
   server.get("/dev/mailbox", () => mailbox?.listMessages() ?? []);
+  await server.register(ocrRoutes);
 
   if (backendUrl === undefined) {
     server.all("/api/*", (_request, reply) => reply.code(503).send());

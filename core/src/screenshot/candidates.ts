@@ -28,18 +28,29 @@ export interface Candidates {
   rates: Candidate[];
 }
 
+/** A longer distance is more often a week's total than one run. */
+export const MAX_TYPICAL_DISTANCE_M = 44_000;
 const MIN_PACE_S = 90;
 const MAX_PACE_S = 40 * 60;
 
 const SCORE_PER_SIZE_DOUBLING = 2;
 const IDENTIFIED_SCORE = 1.5;
 const LABEL_SCORES = { matching: 1.5, elapsed: -0.5, conflicting: -3 };
-const WHOLE_DISTANCE_SCORE = -2;
+const UNUSUAL_DISTANCE_SCORE = -2;
 const FIDELITY_SCORES: Record<Fidelity, number> = { literal: 0, repaired: -2.5, guessed: -3 };
-const REGION_SCORES: Record<Region, number> = { "status-bar": -5, axis: -5, table: -3, "period-totals": -4 };
+const REGION_SCORES: Record<Region, number> = {
+  "status-bar": -5,
+  axis: -5,
+  map: -3,
+  table: -3,
+  "period-totals": -4,
+};
 
-function hasIdentifyingNotation({ shape }: Figure, quantity: Quantity, reading: Reading): boolean {
-  if (quantity === "duration") return shape.startsWith("hours") || shape === "stopwatch";
+function hasIdentifyingNotation({ shape, parts }: Figure, quantity: Quantity, reading: Reading): boolean {
+  if (quantity === "duration") {
+    const hasHours = shape === "minutes-seconds" ? parts.join("").length > 4 : shape.startsWith("hours");
+    return hasHours || shape === "stopwatch";
+  }
   return reading.unit !== undefined || (quantity === "pace" && shape === "primed");
 }
 
@@ -51,6 +62,13 @@ function scoreLabel({ role }: Figure, quantity: Quantity): number {
   return role === quantity ? LABEL_SCORES.matching : LABEL_SCORES.conflicting;
 }
 
+/** Whole kilometres are usually laps, records or titles, and whole metres are usually elevation. */
+function isUnusualDistance(figure: Figure, { value, unit = "km" }: Reading): boolean {
+  return (
+    Number.isInteger(value) || figure.unit === "m" || value * METERS_PER_UNIT[unit] > MAX_TYPICAL_DISTANCE_M
+  );
+}
+
 function createCandidate(
   figure: Figure,
   quantity: Quantity,
@@ -58,13 +76,10 @@ function createCandidate(
   medianHeight: number,
 ): Candidate {
   const isIdentified = figure.role === quantity || hasIdentifyingNotation(figure, quantity, reading);
-  // Whole kilometres are usually map markers or titles, and whole metres are usually elevation.
-  const isWholeDistance =
-    quantity === "distance" && figure.shape === "integer" && reading.fidelity === "literal";
   const score =
     SCORE_PER_SIZE_DOUBLING * clamp(Math.log2(figure.frame.height / medianHeight), -1, 2) +
     (isIdentified ? IDENTIFIED_SCORE : 0) +
-    (isWholeDistance ? WHOLE_DISTANCE_SCORE : 0) +
+    (quantity === "distance" && isUnusualDistance(figure, reading) ? UNUSUAL_DISTANCE_SCORE : 0) +
     scoreLabel(figure, quantity) +
     FIDELITY_SCORES[reading.fidelity] +
     (figure.region ? REGION_SCORES[figure.region] : 0);

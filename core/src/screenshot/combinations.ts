@@ -8,8 +8,8 @@ const MAX_CANDIDATE_COUNT = 24;
 /** Some apps compute pace from a slightly different time than the one that they show. */
 const MAX_APPROXIMATE_ERROR = 0.03;
 const AGREEMENT_SCORES = { exact: 8, approximate: 2 };
-/** The share of the agreement score that a pace earns when it is itself doubtful. */
-const WEAK_RATE_WEIGHT = 0.4;
+/** The share of the agreement score that remains when one of the figures is doubtful. */
+const DOUBTFUL_AGREEMENT_WEIGHT = 0.5;
 const IMPLAUSIBLE_PACE_SCORE = -6;
 const ALIGNMENT_SCORE = 1;
 const PLAUSIBLE_PACE_S_PER_KM = { min: 150, max: 1200 };
@@ -68,11 +68,15 @@ function scoreProximity(
   return (isSameColumn(first, second) ? ALIGNMENT_SCORE / 2 : 0) - Math.min(2, gapInLines / 10);
 }
 
-/** A lap's pace, a best pace or a bare number can agree by chance. */
-export function isWeakRate({ figure, fidelity, isIdentified }: Candidate): boolean {
-  return (
-    figure.region !== undefined || figure.role === "partial" || (fidelity !== "literal" && !isIdentified)
-  );
+/** A lap or a record agrees with its own pace, and a bare number can agree by chance. */
+export function isDoubtful({ figure, fidelity, isIdentified }: Candidate): boolean {
+  if (figure.region !== undefined || figure.role === "partial" || figure.role === "clock") return true;
+  return fidelity === "guessed" || (fidelity === "repaired" && !isIdentified);
+}
+
+/** True when all three figures are beyond doubt and agree to within their rounding. */
+export function isVerified({ distance, duration, rate, agreement }: Combination): boolean {
+  return rate !== undefined && agreement === "exact" && ![distance, duration, rate].some(isDoubtful);
 }
 
 function combine(
@@ -87,9 +91,11 @@ function combine(
     if (rate.figure === distance.figure || rate.figure === duration.figure) return [];
     const unit = distance.unit ?? rate.unit ?? defaultUnit;
     const error = measureError(distance, duration, rate, unit);
-    if (error > (isWeakRate(rate) ? 0 : MAX_APPROXIMATE_ERROR)) return [];
+    if (error > (isDoubtful(rate) ? 0 : MAX_APPROXIMATE_ERROR)) return [];
     const agreement = error === 0 ? "exact" : "approximate";
-    const bonus = (AGREEMENT_SCORES[agreement] + rate.score / 4) * (isWeakRate(rate) ? WEAK_RATE_WEIGHT : 1);
+    const bonus =
+      (AGREEMENT_SCORES[agreement] + rate.score / 4) *
+      ([distance, duration, rate].some(isDoubtful) ? DOUBTFUL_AGREEMENT_WEIGHT : 1);
     return [{ distance, duration, rate, agreement, unit, score: score + bonus }];
   });
   const best = findMinimum(triples, (triple) => -triple.score) ?? pair;

@@ -8,7 +8,7 @@ export interface CalendarDay {
 
 export type DateMatch = { text: string } & (
   | { format: "relative"; daysAgo: number }
-  /** `days` has two entries when day and month can be swapped. */
+  /** `days` has several entries when the order of day, month and year is unclear. */
   | { format: "numeric" | "worded"; days: CalendarDay[] }
 );
 
@@ -60,8 +60,8 @@ const RELATIVE_DAYS = [
   /yesterday|gestern|\bhier\b|\bayer\b|ontem|\bieri\b|gisteren|wczoraj|kemarin|вчера|昨[日天]|어제/,
 ];
 
-const PM_WORDS = "午後|下午|晚上|傍晚|오후";
-const PERIOD_PREFIX = `(${PM_WORDS}|午前|上午|早上|凌晨|清晨|오전)`;
+const PM_WORDS = "午後|下午|晚上|傍晚|오후|pm";
+const PERIOD_PREFIX = `(${PM_WORDS}|午前|上午|早上|凌晨|清晨|오전|\\bam)`;
 const PERIOD_SUFFIX = "([ap])\\.? ?m(?![a-z])";
 const CLOCK = `(?:${PERIOD_PREFIX} ?)?(?<![\\d:])(${HOUR}):([0-5]\\d)(?::([0-5]\\d))?(?!\\d)(?: ?${PERIOD_SUFFIX})?`;
 const CLOCK_RANGE = new RegExp(`${CLOCK}( ?- ?${CLOCK}(?! ?(?:/|min)))?`);
@@ -82,6 +82,7 @@ function matchYearLast(line: string): DateMatch | undefined {
   if (separator === "." && year?.length === 2 && !line.includes(":")) return undefined;
   const days = [createDay(year, second, first)];
   if (separator !== "." && Number(first) !== Number(second)) days.push(createDay(year, first, second));
+  if (year?.length === 2 && first?.length === 2) days.push(createDay(first, second, year));
   return { text, format: "numeric", days: days.filter(({ month }) => month <= 12) };
 }
 

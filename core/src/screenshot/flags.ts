@@ -1,22 +1,29 @@
 // Decides which selected figures the runner must confirm. A wrong value without a flag is the worst outcome.
-import type { Candidate, Candidates } from "./candidates";
-import { getDistanceM, getPaceSPerKm, hasPlausiblePace, isWeakRate, type Combination } from "./combinations";
+import { METERS_PER_KM } from "../runs/run";
+import { MAX_TYPICAL_DISTANCE_M, type Candidate, type Candidates } from "./candidates";
+import { getDistanceM, getPaceSPerKm, isDoubtful, isVerified, type Combination } from "./combinations";
+import { measureGap } from "./geometry";
 import type { PageLine } from "./page-line";
-import { isCredible } from "./selection";
+import type { Figure } from "./regions";
+import { isCredible, MIN_MOVING_SHARE } from "./selection";
 import { OTHER_SPORT_PATTERN, RUN_PATTERN } from "./vocabulary";
 
 export type FigureFlag = "unreadable" | "unconfirmed" | "unit-unknown" | "several-runs" | "not-a-run";
 
-const RUNNING_PACE_S_PER_KM = { min: 150, max: 720 };
-/** Rides show speed instead of pace, so a speed above 15 km/h needs the word "run". */
-const MIN_PACE_FROM_SPEED_S_PER_KM = 240;
-/** A longer distance is more often a month's total than one run. */
-const MAX_TYPICAL_DISTANCE_M = 45_000;
+/** Widest when the page names a run. Otherwise a slow pace is a walk, and a high speed is a ride. */
+const RUNNING_PACES_S_PER_KM = {
+  named: { min: 150, max: 840 },
+  pace: { min: 160, max: 600 },
+  speed: { min: 240, max: 540 },
+};
+const STEP_COUNT_PATTERN = /^\d\d?[., ]?\d{3}(?![\d:.,'])/;
 const MIN_RIVAL_HEIGHT_RATIO = 0.75;
+
 const DOMINANT_HEIGHT_RATIO = 1.25;
 
 export interface PageAnalysis {
   lines: readonly PageLine[];
+  figures: readonly Figure[];
   candidates: Candidates;
   combinations: readonly Combination[];
 }
@@ -31,30 +38,61 @@ function hasDifferentValue(first: Candidate, second: Candidate): boolean {
 }
 
 function isOtherSport(selected: Combination, lines: readonly PageLine[]): boolean {
+  const mentionsRun = lines.some(({ text }) => RUN_PATTERN.test(text));
+  if (!mentionsRun && lines.some(({ text }) => OTHER_SPORT_PATTERN.test(text))) return true;
+  if (!selected.rate) return false;
   const paceSPerKm = getPaceSPerKm(selected);
-  if (selected.rate && (paceSPerKm < RUNNING_PACE_S_PER_KM.min || paceSPerKm > RUNNING_PACE_S_PER_KM.max))
-    return true;
-  if (lines.some(({ text }) => RUN_PATTERN.test(text))) return false;
-  const isRideSpeed = selected.rate?.quantity === "speed" && paceSPerKm < MIN_PACE_FROM_SPEED_S_PER_KM;
-  return isRideSpeed || lines.some(({ text }) => OTHER_SPORT_PATTERN.test(text));
+  const { min, max } =
+    RUNNING_PACES_S_PER_KM[mentionsRun ? "named" : selected.rate.quantity === "speed" ? "speed" : "pace"];
+  return paceSPerKm < min || paceSPerKm > max;
 }
 
-/** Another distance with its own time: confirmed by a pace, or about as prominent as the selected one. */
-function isSecondRun(other: Combination, selected: Combination): boolean {
-  const { distance, duration, rate, agreement } = other;
-  if (!hasDifferentValue(duration, selected.duration) || distance.figure === selected.distance.figure)
-    return false;
-  if (duration.figure === selected.rate?.figure || !hasPlausiblePace(other)) return false;
-  const isLap = distance.value === 1;
-  if (isLap || !isCredible(distance) || !isCredible(duration)) return false;
-  if (rate && agreement === "exact" && !isWeakRate(rate) && rate.figure !== selected.rate?.figure)
-    return true;
-  return (
-    distance.isIdentified &&
-    distance.figure.shape === "decimal" &&
-    hasDifferentValue(distance, selected.distance) &&
-    getHeightRatio(distance, selected.distance) >= MIN_RIVAL_HEIGHT_RATIO
+/** A day's summary is led by its step count, in any language. */
+function isLedByStepCount({ distance, duration }: Combination, figures: readonly Figure[]): boolean {
+  const summaryHeight = Math.max(distance.figure.frame.height, duration.figure.frame.height);
+  return figures.some(
+    ({ line, frame }) =>
+      STEP_COUNT_PATTERN.test(line.figureText) && frame.height >= summaryHeight * DOMINANT_HEIGHT_RATIO,
   );
+}
+
+/** A second distance that is as prominent as the selected one, or has a time or a pace of its own. */
+function isSecondRun(distance: Candidate, selected: Combination, page: PageAnalysis): boolean {
+  const selectedFigures = [selected.distance, selected.duration, selected.rate].map(
+    (candidate) => candidate?.figure,
+  );
+  const isUnused = (candidate: Candidate | undefined) => !selectedFigures.includes(candidate?.figure);
+  const isProminent = getHeightRatio(distance, selected.distance) >= MIN_RIVAL_HEIGHT_RATIO;
+  const isRoundPart = Number.isInteger(distance.value) && distance.value < selected.distance.value;
+  const isLapOrRecord = isRoundPart && (distance.value === 1 || !isProminent);
+  if (!isUnused(distance) || isLapOrRecord) return false;
+
+  const isVerifiedSeparately = page.combinations.some(
+    (other) =>
+      other.distance === distance &&
+      isVerified(other) &&
+      isUnused(other.rate) &&
+      hasDifferentValue(other.duration, selected.duration),
+  );
+  if (isVerifiedSeparately) return true;
+  const isExplicit = isCredible(distance) && distance.isIdentified && distance.figure.shape === "decimal";
+  if (!isExplicit || !hasDifferentValue(distance, selected.distance)) return false;
+
+  const belongsToDistance = (other: Candidate) =>
+    isUnused(other) &&
+    !isDoubtful(other) &&
+    measureGap(other.figure.frame, distance.figure.frame) <
+      measureGap(other.figure.frame, selected.distance.figure.frame);
+  const { durations, rates } = page.candidates;
+  const ownFigures = new Set([...durations, ...rates].filter(belongsToDistance).map(({ figure }) => figure));
+  return ownFigures.size > 0 || (isProminent && distance.value * METERS_PER_KM <= MAX_TYPICAL_DISTANCE_M);
+}
+
+function hasSeveralStarts(lines: readonly PageLine[]): boolean {
+  const days = lines.flatMap(({ date, clock }) =>
+    date && clock && date.format !== "relative" ? date.days[0]?.day : [],
+  );
+  return new Set(days).size > 1;
 }
 
 /** A larger figure in larger type suggests that the selection is a lap or a record inside the run. */
@@ -70,28 +108,33 @@ function isDominated(selected: Candidate, others: readonly Candidate[]): boolean
   );
 }
 
-function isTrusted({ figure, fidelity, isIdentified }: Candidate): boolean {
-  if (figure.region !== undefined || figure.role === "partial" || figure.role === "clock") return false;
-  return fidelity === "literal" || (fidelity === "repaired" && isIdentified);
+/** True when another time on the page may be the moving time, although the pace agrees with this one. */
+function mayIncludePauses(duration: Candidate, others: readonly Candidate[]): boolean {
+  const { role, shape } = duration.figure;
+  return others.some((other) => {
+    const isShorter = other.fidelity === "literal" && !isDoubtful(other) && other.value < duration.value;
+    if (!isShorter || role === "duration") return false;
+    if (role === "elapsed" && other.figure.role === "duration") return true;
+    return other.figure.shape === shape && other.value >= duration.value * MIN_MOVING_SHARE;
+  });
 }
 
-function isConfirmed({ distance, duration, rate, agreement }: Combination, candidates: Candidates): boolean {
-  if (!rate || agreement !== "exact" || !isTrusted(distance) || !isTrusted(duration)) return false;
-  if (isWeakRate(rate)) return false;
-  if ([distance, duration, rate].every(({ fidelity }) => fidelity !== "literal")) return false;
-  const hasMovingTime = candidates.durations.some(
-    (other) =>
-      other.figure.role === "duration" && other.fidelity === "literal" && hasDifferentValue(other, duration),
-  );
-  if (duration.figure.role === "elapsed" && hasMovingTime) return false;
+function isConfirmed(selected: Combination, candidates: Candidates): boolean {
+  const { distance, duration } = selected;
+  if (!isVerified(selected)) return false;
+  // One kilometre's time equals its pace, so any lap agrees with itself.
+  if (distance.value === 1) return false;
+  if (mayIncludePauses(duration, candidates.durations)) return false;
   return !isDominated(distance, candidates.distances) && !isDominated(duration, candidates.durations);
 }
 
 /** A pace checks the distance and the time only together, so one flag covers both. */
 export function findFlag(selected: Combination, page: PageAnalysis): FigureFlag | null {
-  if (isOtherSport(selected, page.lines)) return "not-a-run";
-  if (selected.distance.figure.region === "period-totals") return "several-runs";
-  if (page.combinations.some((other) => isSecondRun(other, selected))) return "several-runs";
+  if (isOtherSport(selected, page.lines) || isLedByStepCount(selected, page.figures)) return "not-a-run";
+  if (selected.distance.figure.region === "period-totals" || hasSeveralStarts(page.lines))
+    return "several-runs";
+  if (page.candidates.distances.some((distance) => isSecondRun(distance, selected, page)))
+    return "several-runs";
   if (!isConfirmed(selected, page.candidates)) return "unconfirmed";
   return getDistanceM(selected) > MAX_TYPICAL_DISTANCE_M ? "several-runs" : null;
 }

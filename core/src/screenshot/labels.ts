@@ -34,6 +34,12 @@ function measureLabelCost({ line: { frame }, role }: Label, token: Token): numbe
   return verticalGap + Math.abs(getCenterX(frame) - getCenterX(token.frame)) / frame.height / 50;
 }
 
+/** A bare "km" above a whole number heads a column of lap numbers. */
+function isUnitOf({ line, role, unit }: Label, { frame, shape }: Token): boolean {
+  const isColumnHeading = !role && shape === "integer" && line.frame.top + line.frame.height <= frame.top;
+  return unit !== undefined && !isColumnHeading;
+}
+
 export function attachLabels(tokens: readonly Token[], lines: readonly PageLine[]): LabelledToken[] {
   const assignments = lines
     .filter(({ text }) => text.length <= MAX_LABEL_LENGTH && !/^\W*\d|\d\d|\d[.,:]\d/.test(text))
@@ -57,7 +63,10 @@ export function attachLabels(tokens: readonly Token[], lines: readonly PageLine[
     return {
       ...token,
       role: inlineRole ?? labels.find((label) => label.role)?.role,
-      unit: token.unit ?? labels.find((label) => label.unit)?.unit ?? (inlineRole && findUnit(token.prefix)),
+      unit:
+        token.unit ??
+        labels.find((label) => isUnitOf(label, token))?.unit ??
+        (inlineRole && findUnit(token.prefix)),
     };
   });
 }

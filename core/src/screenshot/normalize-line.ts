@@ -6,23 +6,26 @@ const DIGITS_BY_LOOKALIKE: Record<string, string> = {
   o: "0",
   I: "1",
   l: "1",
-  "|": "1",
+
   Z: "2",
   S: "5",
   B: "8",
 };
 
-const DIGIT = "[\\dOoIl|ZSB]";
+const DIGIT = "[\\dOoIlZSB]";
 /** Digits and lookalikes around separators (`1O.O2`, `5:l5`), unless the last letter starts a word. */
 const SEPARATED_FIGURE = new RegExp(
-  `(?<![A-Za-z])${DIGIT}{1,3}(?:[:.,']${DIGIT}{1,2})+(?:(?<=\\d)|(?![A-Za-z])|(?=[kK][mM]|[mM][iI]))`,
+  `(?<![A-Za-z])${DIGIT}{1,3}(?:[:.,'] ?${DIGIT}{1,2})+(?:(?<=\\d)|(?![A-Za-z])|(?=[kK][mM]|[mM][iI]))`,
   "g",
 );
 /** Lookalikes in a worded time (`lh 2m`, `5Om 3Os`). */
 const WORDED_FIGURE = new RegExp(
-  `(?<![A-Za-z])${DIGIT}{1,2}[hm](?: ?${DIGIT}{1,2}(?:min|[ms])){1,2}\\b`,
+  `(?<![A-Za-z])${DIGIT}{1,2} ?(?:min|[hm])(?: ?${DIGIT}{1,2} ?(?:min|[ms])){1,2}\\b`,
   "g",
 );
+
+/** Lookalikes in a whole number (`l5 May 2O26`). */
+const WHOLE_FIGURE = /\b[\dOIl]{2,4}\b/g;
 
 function replaceLookalikes(figure: string): string {
   if (!/\d/.test(figure)) return figure;
@@ -34,6 +37,7 @@ export function normalizeLine(text: string): string {
     .replace(/(?<=\d) ?[:;] ?(?=\d\d)/g, ":")
     .replace(SEPARATED_FIGURE, replaceLookalikes)
     .replace(WORDED_FIGURE, replaceLookalikes)
+    .replace(WHOLE_FIGURE, replaceLookalikes)
     .toLowerCase()
-    .replace(/^(\d{1,3}) ?([.,·]) ?(?=\d{1,2} ?(?:km|mi|$))/, "$1.");
+    .replace(/^(\d{1,3}) ?([.,·]) ?(?=\d{1,2} ?(?:k|mi|公里|км|$))/, "$1.");
 }

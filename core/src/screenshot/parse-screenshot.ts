@@ -2,7 +2,7 @@
 import type { Size } from "../math";
 import { METERS_PER_UNIT, type RunTotals, type Unit } from "../runs/run";
 import { listCandidates } from "./candidates";
-import { getDistanceM, isWeakRate, rankCombinations, type Combination } from "./combinations";
+import { getDistanceM, isDoubtful, rankCombinations, type Combination } from "./combinations";
 import { findFlag, type FigureFlag } from "./flags";
 import { attachLabels } from "./labels";
 import { createPageLine, type PageLine } from "./page-line";
@@ -18,7 +18,7 @@ import { ENGLISH_PATTERN } from "./vocabulary";
 const MAX_LINE_COUNT = 600;
 const MAX_TOKEN_COUNT = 600;
 /** Paces that few runners hold over a mile: any of them, and those whose app is not in English. */
-const MIN_MILE_PACE_S = { english: 300, otherLanguage: 480 };
+const MIN_MILE_PACE_S = { english: 300, otherLanguage: 435 };
 
 export interface Screenshot extends Size {
   lines: readonly TextLine[];
@@ -78,12 +78,14 @@ export function parseScreenshot(screenshot: Screenshot, options: ParseOptions): 
   const { distance, duration } = selection;
   const combination = selection.unit === undefined ? undefined : selection;
   const unit = selection.unit ?? distance?.unit ?? defaultUnit;
-  const flag = combination ? findFlag(combination, { lines, candidates, combinations }) : "unconfirmed";
+  const flag = combination
+    ? findFlag(combination, { lines, figures, candidates, combinations })
+    : "unconfirmed";
   const unitFlag = combination && !isUnitEvident(combination, lines) ? "unit-unknown" : null;
 
   const pace = [
     combination?.rate,
-    ...candidates.rates.filter((rate) => rate.isIdentified && !isWeakRate(rate)),
+    ...candidates.rates.filter((rate) => rate.isIdentified && !isDoubtful(rate)),
   ].find((rate) => rate?.quantity === "pace");
   const usedFigures = [distance, duration, pace].map((candidate) => candidate?.figure);
   const excludedLines = figures

@@ -2,7 +2,7 @@
 import type { Unit } from "../runs/run";
 import type { Token } from "./tokens";
 
-/** `repaired` restores a lost or misread separator; `guessed` restores a lost digit. */
+/** `repaired` restores a lost or misread separator; `guessed` adds or removes a digit. */
 export type Fidelity = "literal" | "repaired" | "guessed";
 
 export interface Reading {
@@ -47,7 +47,17 @@ export function listDistanceReadings({ shape, parts, unit: figureUnit }: Token):
     return [{ value: Number(digits) / 1000, resolution, unit: "km", fidelity: "literal" }];
   }
   if (figureUnit !== undefined && figureUnit !== "km" && figureUnit !== "mi") return [];
-  if (shape === "decimal") return [readDecimal(parts, figureUnit)];
+  if (shape === "decimal") {
+    const [whole = "", fraction = ""] = parts;
+    // Without a unit, "3,548" is more often a count of steps.
+    const fidelity = fraction.length === 3 && !figureUnit ? "repaired" : "literal";
+    // An icon before the figure can be read as one more digit.
+    const withoutIcon: Reading = {
+      ...readDecimal([whole.slice(1), fraction], figureUnit),
+      fidelity: "guessed",
+    };
+    return [{ ...readDecimal(parts, figureUnit), fidelity }, ...(whole.length > 1 ? [withoutIcon] : [])];
+  }
 
   // A whole number must match to the hundredth, or the map marker "4 km" would pass for 4.08 km.
   const hundredths = { resolution: 0.01, unit: figureUnit };
@@ -96,7 +106,7 @@ function listPaceValues({ shape, parts, unit }: Token): Reading[] {
       // An icon before the pace, or the prime itself, is often read as an extra "1".
       return [
         ...readSeconds([first, second], "literal"),
-        ...(/^(1\d|\d1)$/.test(first) ? readSeconds([first.replace("1", ""), second], "repaired") : []),
+        ...(/^(1\d\d?|\d1)$/.test(first) ? readSeconds([first.replace("1", ""), second], "repaired") : []),
       ];
     case "hours-minutes-seconds":
       return Number(first) === 0 ? readSeconds(parts, unit ? "literal" : "repaired") : [];

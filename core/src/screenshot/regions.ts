@@ -1,10 +1,10 @@
 // Finds, by position alone where possible, the figures that belong to something other than the run's summary.
 import type { Size } from "../math";
-import { findMinimum, getCenterY, isSameColumn, isSameRow, measureGap, measureVerticalGap } from "./geometry";
+import { isSameColumn, isSameRow, measureVerticalGap } from "./geometry";
 import type { LabelledToken } from "./labels";
 import type { PageLine } from "./page-line";
+import { listPeriodTotals } from "./period-totals";
 import type { TextFrame } from "./text-line";
-import { PERIOD_PATTERN } from "./vocabulary";
 
 /** As fractions of the width, so that they also hold for a long, scrolled screenshot. */
 const STATUS_BAR_HEIGHT = 0.12;
@@ -14,7 +14,7 @@ const MAX_SIMILAR_HEIGHT_RATIO = 1.3;
 const MAX_TABLE_ROW_GAP = 5;
 const MIN_SERIES_LENGTH = 3;
 
-export type Region = "status-bar" | "table" | "axis" | "period-totals";
+export type Region = "status-bar" | "table" | "axis" | "map" | "period-totals";
 
 export interface Figure extends LabelledToken {
   region?: Region;
@@ -65,6 +65,19 @@ function listTableCells(tokens: readonly LabelledToken[]): LabelledToken[] {
     .flat();
 }
 
+/** A table of one or two laps is too short to show as columns, but its rows start with the lap's number. */
+function listNumberedRowCells(tokens: readonly LabelledToken[]): LabelledToken[] {
+  return tokens
+    .filter(({ line, role, unit }) => /^[123]$/.test(line.text) && !unit && (role ?? "partial") === "partial")
+    .flatMap(({ frame }) => {
+      const row = tokens.filter((token) => isSameRow(token.frame, frame));
+      const isLapRow = row.every(
+        (cell) => cell.frame.left >= frame.left && cell.frame.height < frame.height * 2,
+      );
+      return isLapRow && row.length >= MIN_SERIES_LENGTH ? row : [];
+    });
+}
+
 function getOrdinalValue({ shape, parts }: LabelledToken): number {
   return shape === "decimal"
     ? Number(parts.join("."))
@@ -83,25 +96,8 @@ function isAxisTick(token: LabelledToken, tokens: readonly LabelledToken[]): boo
   // A step is doubled where a tick was not recognised.
   const isRegular = (step: number) =>
     [1, 2].some((multiple) => Math.abs(step / smallestStep - multiple) < 0.1);
-  return smallestStep > 0 && steps.every(isRegular);
-}
-
-/** The distance that a heading such as "This week" introduces, and the figures in its row. */
-function listPeriodTotals(tokens: readonly LabelledToken[], lines: readonly PageLine[]): LabelledToken[] {
-  const headings = [
-    ...lines.filter(({ text }) => PERIOD_PATTERN.test(text)),
-    ...tokens.filter(({ role, shape, unit }) => role === "run-count" && shape === "integer" && !unit),
-  ];
-  const distances = tokens.filter(({ unit, shape }) =>
-    unit ? unit === "km" || unit === "mi" : shape === "decimal",
-  );
-  return headings.flatMap((heading) => {
-    const total = findMinimum(distances, ({ frame }) => {
-      if (isSameRow(frame, heading.frame)) return 0;
-      return measureGap(frame, heading.frame) * (getCenterY(frame) < heading.frame.top ? 3 : 1);
-    });
-    return total ? tokens.filter((token) => isSameRow(token.frame, total.frame)) : [];
-  });
+  // Rounded ticks are irregular, but a summary rarely has more than three figures in a row.
+  return smallestStep > 0 && (values.length > MIN_SERIES_LENGTH || steps.every(isRegular));
 }
 
 export function assignRegions(
@@ -109,11 +105,17 @@ export function assignRegions(
   lines: readonly PageLine[],
   size: Size,
 ): Figure[] {
-  const tableCells = new Set(listTableCells(tokens));
+  const tableCells = new Set([...listTableCells(tokens), ...listNumberedRowCells(tokens)]);
+
+  const mapMarkers = tokens.filter(
+    ({ line, role }) => /^\d\d? ?(km|mi)$/.test(line.text) && role !== "distance",
+  );
 
   function findRegion(token: LabelledToken): Region | undefined {
-    if (isInStatusBar(token.frame, size) && !token.unit && token.role !== "duration") return "status-bar";
+    if (isInStatusBar(token.frame, size) && (token.unit ?? "other") === "other" && token.role !== "duration")
+      return "status-bar";
     if (tableCells.has(token)) return "table";
+    if (mapMarkers.length > 1 && mapMarkers.includes(token)) return "map";
     return isAxisTick(token, tokens) ? "axis" : undefined;
   }
 

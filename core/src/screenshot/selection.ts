@@ -1,18 +1,23 @@
 // Picks the run's distance and time from the ranked combinations, leaving blank what is not credible.
 import type { Candidate, Candidates } from "./candidates";
-import { hasPlausiblePace, isWeakRate, type Combination } from "./combinations";
+import { hasPlausiblePace, isDoubtful, isVerified, type Combination } from "./combinations";
 import { findMinimum } from "./geometry";
 
-const MIN_PEER_HEIGHT_RATIO = 0.8;
+/** A time that is shorter than this share of another is not the same run without its pauses. */
+export const MIN_MOVING_SHARE = 0.75;
+const MIN_PEER_HEIGHT_RATIO = 0.7;
+/** Below this, a figure such as 6'04" is a pace unless the arithmetic says otherwise. */
+const MIN_PRIMED_DURATION_S = 15 * 60;
 
 export type Selection = Combination | { distance?: Candidate; duration?: Candidate; unit?: undefined };
 
 /** Whether a candidate may fill a field although no pace confirms it. */
-export function isCredible({ figure, fidelity, quantity, isIdentified }: Candidate): boolean {
-  if (figure.region !== undefined) return false;
-  if (figure.role === quantity) return fidelity !== "guessed";
+export function isCredible({ figure, fidelity, quantity, isIdentified, value }: Candidate): boolean {
+  if (figure.region !== undefined || fidelity === "guessed") return false;
+  if (figure.role === quantity) return true;
   if (figure.role !== undefined && figure.role !== "elapsed") return false;
-  if (quantity === "duration") return fidelity === "literal" && figure.shape !== "primed";
+  if (quantity === "duration")
+    return fidelity === "literal" && (figure.shape !== "primed" || value >= MIN_PRIMED_DURATION_S);
   return figure.unit !== "m" && (fidelity === "literal" || isIdentified);
 }
 
@@ -21,23 +26,28 @@ function isAcceptable(combination: Combination): boolean {
   const credibleCount = [distance, duration].filter(isCredible).length;
   if (rate && agreement === "exact") {
     const isLiteral = distance.fidelity === "literal" && duration.fidelity === "literal";
-    if (isWeakRate(rate) ? credibleCount === 2 : credibleCount > 0 || isLiteral) return true;
+    const isOneGroup = [distance, duration].every(({ figure }) => figure.region === rate.figure.region);
+    if (isLiteral && isOneGroup && rate.fidelity === "literal" && rate.figure.region !== "axis") return true;
+    if (credibleCount >= (isDoubtful(rate) ? 2 : 1)) return true;
   }
   return credibleCount === 2 && hasPlausiblePace(combination);
 }
 
 /** When two equally prominent times both fit the distance, the shorter one leaves the pauses out. */
 function preferMovingTime(best: Combination, combinations: readonly Combination[]): Combination {
-  const peers = combinations.filter(
-    ({ distance, duration, rate, agreement }) =>
-      distance === best.distance &&
-      agreement === "exact" &&
-      rate !== undefined &&
-      !isWeakRate(rate) &&
-      isCredible(duration) &&
-      duration.resolution <= best.duration.resolution &&
-      duration.figure.frame.height >= best.duration.figure.frame.height * MIN_PEER_HEIGHT_RATIO,
-  );
+  const { figure, resolution, value } = best.duration;
+  const peers = combinations
+    .filter(isVerified)
+    .filter(
+      ({ distance, duration }) =>
+        distance === best.distance &&
+        duration.resolution <= resolution &&
+        duration.value >= value * MIN_MOVING_SHARE &&
+        (figure.role !== "duration" ||
+          duration.figure.role === "duration" ||
+          duration.figure.shape === figure.shape) &&
+        duration.figure.frame.height >= figure.frame.height * MIN_PEER_HEIGHT_RATIO,
+    );
   return findMinimum(peers, ({ duration }) => duration.value + duration.resolution) ?? best;
 }
 
@@ -45,11 +55,8 @@ export function selectFigures(candidates: Candidates, combinations: readonly Com
   const best = combinations.find(isAcceptable);
   if (best?.agreement === "exact") return preferMovingTime(best, combinations);
 
-  // A whole number without a label is a map marker or a title more often than the run's distance.
-  const isMeasured = ({ figure, fidelity }: Candidate) =>
-    figure.shape === "decimal" || figure.role === "distance" || fidelity === "repaired";
-  if (best && (isMeasured(best.distance) || best.distance.score >= -1)) return best;
-  const distance = candidates.distances.filter(isCredible).find(isMeasured);
+  if (best) return best;
+  const distance = candidates.distances.find(isCredible);
   // A time that gives the distance an impossible pace is kept only when its label or notation is explicit.
   const duration = candidates.durations
     .filter(isCredible)

@@ -21,9 +21,9 @@ const ROLE_PATTERNS: [LabelRole, RegExp][] = [
   [
     "partial",
     joinPatterns(
-      /best|fastest|slowest|longest|\bma(x|ks)|record|rekord|\bp[rb]\b|\blap\b|goal|target|remaining|predict/,
+      /best|fastest|slowest|longest|\bma(x|ks)|re[ck]or|\bp[rb]\b|\blap\b|goal|target|remaining|predict/,
       /adjusted|\bgap\b|effort|current|schnellst|meilleur|mejor|melhor|miglior|snelst|najlep|ziel|obje[ct]/,
-      /最[速快佳高大]|ベスト|目[標标]|최[고대]|목표|лучш|макс|цель/,
+      /最[速快佳高大]|ベスト|目[標标]|최[고대]|목표|лучш|рекорд|макс|цель/,
     ),
   ],
   [
@@ -73,7 +73,7 @@ export function findLabelRole(text: string): LabelRole | undefined {
 export const PERIOD_PATTERN = joinPatterns(
   /week(?!end|day| ?\d)|month|\byear|all.?time|lifetime|totals|statisti|woche|monat|\bjahr|semaine|\bmois\b/,
   /semana|\bmes\b|settiman|\bmese\b|maand|tydzien|tygod|miesiac|vecka|hafta|minggu ini|bulan|недел|месяц/,
-  /[今本先上][週周月年]|[週月年]間|累[计計]|^[週周月年주월년]$|이번 ?[주달]|[주월연]간|누적|^20\d\d ?[年년] ?\d+ ?[月월]$/,
+  /[今本先上][週周月年]|[週月年]間|累[计計][距里跑]|^[週周月年주월년]$|이번 ?[주달]|[주월연]간|누적|^20\d\d ?[年년] ?\d+ ?[月월]$/,
 );
 
 export const RUN_PATTERN = joinPatterns(

@@ -1,0 +1,60 @@
+// Finds the totals of a week or a month, which agree with their average pace just as one run does.
+import { findMinimum, isSameRow, measureVerticalGap } from "./geometry";
+import type { LabelledToken } from "./labels";
+import type { PageLine } from "./page-line";
+import type { TextFrame } from "./text-line";
+import { PERIOD_PATTERN } from "./vocabulary";
+
+/** A longer line that mentions a week is a caption. */
+const MAX_HEADING_LENGTH = 32;
+const MIN_WEEKDAY_COUNT = 5;
+/** Multiplies the gap to a distance on the less usual side of a marker. */
+const WRONG_SIDE_FACTOR = 8;
+
+interface PeriodMarker {
+  frame: TextFrame;
+  totalsPosition: "above" | "below";
+}
+
+/** In any language, the axis of a weekly chart is a row of short words. */
+function listWeekdayAxes(lines: readonly PageLine[]): PageLine[] {
+  const shortWordLines = lines.filter(({ text }) => /^(?:[^\d\s][^\s]{0,2}(?: |$))+$/.test(text));
+  return shortWordLines.filter(({ frame }) => {
+    const row = shortWordLines.filter((other) => isSameRow(frame, other.frame));
+    return row.flatMap(({ text }) => text.split(" ")).length >= MIN_WEEKDAY_COUNT;
+  });
+}
+
+function listMarkers(tokens: readonly LabelledToken[], lines: readonly PageLine[]): PeriodMarker[] {
+  const headings = lines.filter(({ text }) => text.length <= MAX_HEADING_LENGTH && PERIOD_PATTERN.test(text));
+  const runCounts = tokens.filter(
+    ({ role, line, unit }) => role === "run-count" && !unit && /^\D*\d\d?\D*$/.test(line.text),
+  );
+  return [
+    ...headings.map(({ frame }): PeriodMarker => ({ frame, totalsPosition: "below" })),
+    ...[...runCounts, ...listWeekdayAxes(lines)].map(({ frame }): PeriodMarker => ({
+      frame,
+      totalsPosition: "above",
+    })),
+  ];
+}
+
+/** The distance nearest to each marker of a period, with the figures in its row. */
+export function listPeriodTotals(
+  tokens: readonly LabelledToken[],
+  lines: readonly PageLine[],
+): LabelledToken[] {
+  const distances = tokens.filter(({ parts, shape, unit }) => {
+    if (unit === undefined) return shape === "decimal";
+    return (unit === "km" || unit === "mi") && parts.join("").length > 1;
+  });
+  return listMarkers(tokens, lines).flatMap((marker) => {
+    const total = findMinimum(distances, ({ frame }) => {
+      const position = frame.top < marker.frame.top ? "above" : "below";
+      return (
+        measureVerticalGap(frame, marker.frame) * (position === marker.totalsPosition ? 1 : WRONG_SIDE_FACTOR)
+      );
+    });
+    return total ? tokens.filter((token) => isSameRow(token.frame, total.frame)) : [];
+  });
+}

@@ -1,0 +1,128 @@
+// Which distance and time the parser reads, and when it flags them.
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+import { parseRows } from "./parse-rows";
+
+const SUMMARY = "10.00 km | 52:30 | 5:15 /km";
+
+function createUnflagged(distanceM: number, durationS: number) {
+  return {
+    distanceM: { value: expect.closeTo(distanceM, 0), flag: null },
+    durationS: { value: durationS, flag: null },
+  };
+}
+
+describe("notations", () => {
+  test.each([
+    [SUMMARY, 10_000, 3150],
+    ["10,00 km | 52m 30s | 5'15\"", 10_000, 3150],
+    ["11.82KM | 1:02:03 | 5’15’’/KM", 11_820, 3723],
+    ["11.90 km | 1h 2m | 5:15 /km", 11_900, 3720],
+    ["32.41 km | 4:34'24 | 08'28 /km", 32_410, 16_464],
+    ["6.21 mi | 00:52:30 | 8:27 min/mi", 9994, 3150],
+    ["800 m | 03:20 | 4:10 /km", 800, 200],
+    ["5,020 m | 26:41 | 5:19 /km", 5020, 1601],
+    ["10.00 km | 52:30.45 | 11.4 km/h", 10_000, 3150],
+    ["11,82 km | 1.02.03 | 5.15 /km", 11_820, 3723],
+    ["10.00公里 | 52分30秒 | 5分15秒/公里", 10_000, 3150],
+    ["10,00 км | 52 мин 30 с | 5:15 /км", 10_000, 3150],
+    ["１０．００㎞ | ５２：３０ | ５′１５″", 10_000, 3150],
+    ["10 km | 52:30 | 5:15 /km", 10_000, 3150],
+    ["I ran 10.00 km in 52:30 at 5:15/km", 10_000, 3150],
+  ])("reads %j", (row, distanceM, durationS) => {
+    expect(parseRows([row])).toMatchObject(createUnflagged(distanceM, durationS));
+  });
+
+  test.each([
+    "1O.OO km | 52:3O | 5:l5 /km",
+    "10.00km52:305:15/km",
+    "10.0052:305'15\"",
+    "1000 km | 52:30 | 5:15 /km",
+    '10. 00 kn | 52 : 30 | 515"',
+    "10.00 km | S2:30 | 15:15/kn",
+  ])("recovers from the slips in %j", (row) => {
+    expect(parseRows([row])).toMatchObject(createUnflagged(10_000, 3150));
+  });
+
+  test("takes the unit from the label", () => {
+    const reading = parseRows(["Distance (mi) | Time | Pace", "6.21 | 52:30 | 8:27"]);
+    expect(reading).toMatchObject({ ...createUnflagged(9994, 3150), unit: "mi" });
+  });
+
+  test("does not take a brand name for miles", () => {
+    expect(parseRows(["Mi Fitness", "10.00 | 52:30 | 5'15\""]).unit).toBe("km");
+  });
+});
+
+describe("misleading figures", () => {
+  test.each([
+    ["elapsed time", ["Elapsed Time", "52:33"]],
+    ["elapsed time without a label", ["52:33"]],
+    ["elapsed time with its own pace", ["Elapsed Time | Elapsed Pace", "55:00 | 5:30 /km"]],
+    ["best pace and speed", ["Best Pace | Speed", "4:10 /km | 11.4 km/h"]],
+    ["calories and elevation", ["# 712 kcal | 840 m"]],
+    ["map markers", ["9 km | 10 km | 3 km"]],
+    ["a record", ["Fastest 5.00 km 25:00 5:00 /km"]],
+    ["a lap table", ["1 | 2.00 | 10:20 | 5'10\"", "2 | 2.00 | 10:40 | 5'20\"", "3 | 2.00 | 10:30 | 5'15\""]],
+    ["weekly totals", ["This week", "32.50 km | 3:02:00 | 5:36 /km"]],
+    ["chart axes", ["0:00 | 10:00 | 20:00 | 30:00", "2.0 | 4.0 | 6.0", "5:00"]],
+  ])("ignores %s", (_description, rows) => {
+    expect(parseRows([...rows, SUMMARY])).toMatchObject(createUnflagged(10_000, 3150));
+  });
+
+  test("never fills the time from the status bar's clock", () => {
+    const reading = parseRows(["22:30 | 5G", "# 4.20 km"], {}, 40);
+    expect(reading.durationS).toEqual({ value: null, flag: "unreadable", frame: null });
+  });
+});
+
+describe("flags", () => {
+  test.each([
+    ["no pace", ["10.00 km | 52:30"], "unconfirmed"],
+    ["a pace that disagrees", ["10.00 km | 58:30 | 5:15 /km"], "unconfirmed"],
+    ["only a best pace", ["Distance | Time | Best Pace", SUMMARY], "unconfirmed"],
+    ["a hidden hour", ["11.82 km | :02:03 | 5:15 /km"], "unconfirmed"],
+    [
+      "a pace from elapsed time",
+      ["Distance | Elapsed Time | Pace", SUMMARY, "Moving Time", "48:10"],
+      "unconfirmed",
+    ],
+    ["two runs", [SUMMARY, "6.03 km | 39:16 | 6:31 /km"], "several-runs"],
+    ["a week's totals", ["This week", "32.50 km | 3:02:00 | 5:36 /km"], "several-runs"],
+    [
+      "totals over weekdays",
+      ["32.50 km | 3:02:00 | 5:36 /km", "H | K | Sze | Cs | P | Szo | V"],
+      "several-runs",
+    ],
+    ["a count of runs", ["# 32.50 km", "Runs | Pace | Time", "4 | 5'36\" | 3:02:00"], "several-runs"],
+    ["a ride's speed", ["24.54 km | 48:57 | 30.1 km/h"], "not-a-run"],
+    ["a walk's title", ["Outdoor Walk", "5.20 km | 49:24 | 9:30 /km"], "not-a-run"],
+    ["a day's steps", ["# 14,578", SUMMARY], "not-a-run"],
+  ])("flags both figures with %s", (_description, rows, flag) => {
+    expect(parseRows(rows)).toMatchObject({ distanceM: { flag }, durationS: { flag } });
+  });
+
+  test("flags a distance that could be kilometres or miles", () => {
+    const reading = parseRows(["Distance | Time | Pace", "6.21 | 52:30 | 8:27"]);
+    expect(reading).toMatchObject({ distanceM: { flag: "unit-unknown" }, durationS: { flag: null } });
+  });
+
+  test("leaves a missing time blank instead of deriving it from the pace", () => {
+    expect(parseRows(["10.00 km | 5:15 /km"])).toMatchObject({
+      distanceM: { value: 10_000, flag: "unconfirmed" },
+      durationS: { value: null, flag: "unreadable" },
+    });
+  });
+
+  test("flags whatever it reads from arbitrary text", () => {
+    const rows = fc.array(
+      fc.string({ unit: fc.constantFrom(..."0123456789:.,'\"/- |kmih年月日"), maxLength: 24 }),
+    );
+    fc.assert(
+      fc.property(rows, (texts) => {
+        expect(parseRows(texts).distanceM.flag).not.toBeNull();
+      }),
+      { seed: 1, numRuns: 300, examples: [[[]]] },
+    );
+  });
+});
