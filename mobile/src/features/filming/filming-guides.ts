@@ -68,7 +68,7 @@ export const FILMING_GUIDES: Partial<Record<TemplateId, FilmingGuide>> = {
     cue: "Throw in a high arc, then hold the pose",
     recordingS: 6,
     isHandsFree: true,
-    framing: { pose: POSES.throw, x: 0.28 },
+    framing: { pose: POSES.throw, x: 0.25 },
   },
   freeze: {
     angle: "Side-on",

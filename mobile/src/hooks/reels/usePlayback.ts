@@ -3,6 +3,7 @@ import { FRAME_DURATION_MS, isInRange, type TrimRange } from "@kilosnap/core/ree
 import { useEffect, useState } from "react";
 import { useSharedValue, type SharedValue } from "react-native-reanimated";
 import { useAppNavigation } from "../../navigation/routes";
+import { useAdapters } from "../useAdapters";
 
 /** Each new object makes the player seek, and then play or pause. */
 export interface PlaybackCommand {
@@ -24,11 +25,13 @@ export function usePlayback(initialTimeMs: number, initialState = { isPlaying: f
   const navigation = useAppNavigation();
   const [command, setCommand] = useState({ ...initialState, timeMs: initialTimeMs });
   const playheadMs = useSharedValue(initialTimeMs);
+  const { isForeground } = useAdapters().system;
 
-  useEffect(
-    () => navigation.addListener("blur", () => setCommand({ timeMs: playheadMs.get(), isPlaying: false })),
-    [navigation, playheadMs],
-  );
+  useEffect(() => {
+    const pause = () => setCommand({ timeMs: playheadMs.get(), isPlaying: false });
+    const unsubscribers = [navigation.addListener("blur", pause), isForeground.subscribe(pause)];
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [navigation, isForeground, playheadMs]);
 
   function sendCommand(timeMs: number, isPlaying: boolean): void {
     playheadMs.set(timeMs);

@@ -1,6 +1,6 @@
 // How long a draft will play, and whether it can be submitted.
 import { findJobRuleViolation } from "@kilosnap/core/reels/job-rules";
-import { REEL_LIMITS } from "@kilosnap/core/reels/limits";
+import { isClipTooLong, REEL_LIMITS } from "@kilosnap/core/reels/limits";
 import {
   getRecapSceneDurations,
   getSceneDurations,
@@ -9,6 +9,7 @@ import {
 import { formatLength, getPlayedRange, snapToFrame } from "@kilosnap/core/reels/trim-range";
 import type { ReelProject } from "../../store/project.types";
 import type { ReelEdit } from "../../store/reel-edit.types";
+import { describeClipProblem } from "../clips/clip-error";
 import { createJobRequest } from "../jobs/job-request.mapper";
 
 function getPlannedDurations({ templateId, clips, overlay }: ReelEdit): number[] {
@@ -43,6 +44,10 @@ export function getReelLength(edit: ReelEdit): number {
 
 /** Why the server would refuse `project`, worded for the runner. */
 export function findSubmitProblem(project: ReelProject): string | undefined {
+  const { clips } = project.edit;
+  const longClip = clips.find((clip) => isClipTooLong(clip.durationMs));
+  if (longClip) return describeClipProblem("clip_too_long", clips, longClip.id);
+
   const excessMs = getReelLength(project.edit) - REEL_LIMITS.maxReelDurationMs;
   if (excessMs <= 0) return findJobRuleViolation(createJobRequest(project))?.message;
   const excess = formatLength(Math.ceil(excessMs / 100) * 100);

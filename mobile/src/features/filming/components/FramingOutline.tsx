@@ -12,8 +12,8 @@ export function FramingOutline({ framing }: Pick<FilmingGuide, "framing">) {
   const figure = framing
     ? drawFigure({
         pose: framing.pose,
-        hip: { x: framing.x * VIEW_SIZE.width, y: 420 },
-        scale: 1.7,
+        hip: { x: framing.x * VIEW_SIZE.width, y: 450 },
+        scale: 1.5,
         color: fixedColors.volt,
       })
     : "";

@@ -2,7 +2,7 @@
 import { Image } from "expo-image";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { Icon } from "../../../components/Icon";
-import { useClipFrame } from "../../../hooks/reels/useClipMedia";
+import { useClipFrame, useLibraryPreview } from "../../../hooks/reels/useClipMedia";
 import type { Clip } from "../../../store/reel-edit.types";
 import { createThemedStyles } from "../../../theme/useTheme";
 
@@ -17,10 +17,12 @@ interface ClipThumbnailProps {
 export function ClipThumbnail({ projectId, clip, timeMs, style }: ClipThumbnailProps) {
   const styles = useStyles();
   const { data: frame, isError } = useClipFrame(projectId, clip, timeMs);
+  const previewUri = useLibraryPreview(clip);
+  const uri = frame?.uri ?? previewUri;
   return (
     <View aria-hidden style={[styles.thumbnail, style]}>
-      {frame && <Image alt="" source={frame.uri} transition={120} style={StyleSheet.absoluteFill} />}
-      {isError && <Icon name="image-broken-variant" size={18} color="muted" />}
+      {uri !== undefined && <Image alt="" source={uri} transition={120} style={StyleSheet.absoluteFill} />}
+      {uri === undefined && isError && <Icon name="image-broken-variant" size={18} color="muted" />}
     </View>
   );
 }

@@ -13,10 +13,11 @@ type DraftScreenProps = Omit<ComponentProps<typeof Screen>, "title"> & { project
 export function DraftScreen({ project, ...screenProps }: DraftScreenProps) {
   const unit = useSetting("unit");
   const [run] = project.runs;
-  const caption = run && (
+  const { name, maxClips } = TEMPLATES[project.edit.templateId];
+  const caption = run && maxClips > 1 && (
     <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
       {project.type === "recap" ? formatTimestamp(run.startAt, "MMM yyyy") : describeRun(run, unit)}
     </AppText>
   );
-  return <Screen title={TEMPLATES[project.edit.templateId].name} actions={caption} {...screenProps} />;
+  return <Screen title={name} actions={caption} {...screenProps} />;
 }

@@ -38,8 +38,10 @@ function describeSlot(props: KmSlotRowProps): { title: string; subtitle: string 
   const { project, slot, clip, spareVideos } = props;
   const markerTime = format(slot.markerMs, "HH:mm");
   const title = slot.splitS === null ? `Around ${markerTime}` : formatDuration(slot.splitS);
-  if (clip)
-    return { title, subtitle: `${describeCapture(clip, project.runs[0])} · ${describeUse(clip, props)}` };
+  if (clip) {
+    const unbreakableUse = describeUse(clip, props).replaceAll(" ", "\u00a0");
+    return { title, subtitle: `${describeCapture(clip, project.runs[0])} · ${unbreakableUse}` };
+  }
 
   if (spareVideos.length === 0) return { title, subtitle: `No clip near ${markerTime}. Choose one` };
   const isTooLong = spareVideos.every((video) => isClipTooLong(video.durationMs));

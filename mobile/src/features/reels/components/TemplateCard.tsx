@@ -21,6 +21,8 @@ import { TEMPLATE_SUMMARIES } from "../reel-text";
 interface TemplateCardProps {
   templateId: TemplateId;
   run: Run | undefined;
+  /** Lays the card out as a row across the screen. */
+  isWide: boolean;
   onOpen: () => void;
   onOpenGuide: () => void;
 }
@@ -36,7 +38,7 @@ function describeClipCount(templateId: TemplateId, run: Run | undefined): string
   return minClips === maxClips ? formatCount(minClips, "clip") : `${minClips}–${maxClips} clips`;
 }
 
-export function TemplateCard({ templateId, run, onOpen, onOpenGuide }: TemplateCardProps) {
+export function TemplateCard({ templateId, run, isWide, onOpen, onOpenGuide }: TemplateCardProps) {
   const isOnline = useIsOnline();
   const { name } = TEMPLATES[templateId];
   const clipCount = describeClipCount(templateId, run);
@@ -48,9 +50,9 @@ export function TemplateCard({ templateId, run, onOpen, onOpenGuide }: TemplateC
         accessibilityHint={TEMPLATE_SUMMARIES[templateId]}
         disabled={!isOnline}
         onPress={onOpen}
-        style={styles.body}
+        style={[styles.body, isWide && styles.wideBody]}
       >
-        <View aria-hidden style={styles.cover}>
+        <View aria-hidden style={[styles.cover, isWide && styles.wideCover]}>
           <Artwork content={drawTemplateCover(templateId)} viewBox={COVER_VIEW_BOX} />
           {templateId === "kmsplits" && run && (
             <View style={styles.stats}>
@@ -58,10 +60,10 @@ export function TemplateCard({ templateId, run, onOpen, onOpenGuide }: TemplateC
             </View>
           )}
         </View>
-        <View style={styles.text}>
+        <View style={isWide ? styles.wideText : styles.text}>
           <AppText variant="heading">{name}</AppText>
           <AppText variant="caption" color="muted">
-            {clipCount}
+            {isWide ? `${TEMPLATE_SUMMARIES[templateId]} ${clipCount}.` : clipCount}
           </AppText>
         </View>
       </Touchable>
@@ -84,6 +86,9 @@ const styles = StyleSheet.create({
   card: { flex: 1, padding: spacing.sm },
   body: { flexGrow: 1 },
   cover: { aspectRatio: 1, borderRadius: radii.thumbnail, overflow: "hidden" },
+  wideBody: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  wideCover: { width: 104 },
+  wideText: { flex: 1 },
   stats: { position: "absolute", top: "3%", left: "10%", width: "80%", height: "50%" },
   text: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
   offline: { position: "absolute", top: spacing.lg, left: spacing.lg },

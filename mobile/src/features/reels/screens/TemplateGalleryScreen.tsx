@@ -25,14 +25,13 @@ export function TemplateGalleryScreen({ route, navigation: tab }: BottomTabScree
 
   function renderCard(templateId: TemplateId) {
     const params = { templateId, runId: run?.id };
+    const isWide = templateId === "recap" || width / fontScale < MIN_TWO_COLUMN_WIDTH;
     return (
-      <View
-        key={templateId}
-        style={[styles.cell, width / fontScale < MIN_TWO_COLUMN_WIDTH && styles.wideCell]}
-      >
+      <View key={templateId} style={[styles.cell, isWide && styles.wideCell]}>
         <TemplateCard
           templateId={templateId}
           run={run}
+          isWide={isWide}
           onOpen={() => (templateId === "recap" ? navigation.navigate("Recap") : void openTemplate(params))}
           onOpenGuide={() => navigation.navigate("FilmingGuide", params)}
         />
