@@ -1,5 +1,6 @@
 // The planner of each kind of reel.
 import type { TemplateId } from "@kilosnap/core/reels/templates";
+import { planAuraClip } from "./aura/aura";
 import { planAutoEditClip } from "./auto-edit";
 import { planCutEditClip } from "./cut-edit";
 import { planFreeEditClip } from "./free-edit";
@@ -12,6 +13,7 @@ import { planWebShooterClip } from "./web-shooter";
 
 export const CLIP_PLANNERS: Partial<Record<TemplateId, ClipPlanner>> = {
   kmsplits: planKmSplitsClip,
+  aura: planAuraClip,
   cutedit: planCutEditClip,
   spider: planSpiderClip,
   freeze: planFreezeClip,
