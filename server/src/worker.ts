@@ -1,7 +1,6 @@
 // Entry point of `npm run worker`, and of the worker process that `npm start` supervises.
 import { readWorkerConfig } from "./config";
-import { startRenderQueue } from "./jobs/render-queue";
-import { runRenderTask } from "./jobs/render-task";
+import { startRenderPool } from "./jobs/render-pool";
 import { openResources } from "./process/resources";
 import { runService } from "./process/run-service";
 import { assertFfmpegAvailable, setFfmpegStallTimeout } from "./render/ffmpeg";
@@ -12,14 +11,12 @@ await runService("The Kilosnap worker", async () => {
   setFfmpegStallTimeout(config.FFMPEG_STALL_SECONDS * 1000);
 
   const resources = await openResources(config);
-  const stopQueue = startRenderQueue(resources, config.WORKER_CONCURRENCY, (task, shutdownSignal) =>
-    runRenderTask(resources, task, shutdownSignal),
-  );
+  const stopRenderPool = startRenderPool(resources, config.WORKER_CONCURRENCY);
   resources.logger.info({ concurrency: config.WORKER_CONCURRENCY }, "Worker ready");
   if (process.connected) process.send?.("ready");
 
   return async () => {
-    await stopQueue();
+    await stopRenderPool();
     await resources.database.destroy();
   };
 });
