@@ -56,10 +56,6 @@ export function ProjectCard({ project, nowMs, onOpen, onShowActions }: ProjectCa
           ) : (
             <ReelThumbnail project={project} />
           )}
-          <Row wrap gap="xs" style={styles.badges}>
-            <Badge {...STATUS_BADGES[project.status]} />
-            {isBackedUp && <Badge icon="cloud-check" label="Backed up" />}
-          </Row>
         </View>
         <View style={styles.text}>
           <AppText variant="strong" numberOfLines={2}>
@@ -68,6 +64,10 @@ export function ProjectCard({ project, nowMs, onOpen, onShowActions }: ProjectCa
           <AppText variant="caption" color="muted">
             {TYPE_LABELS[project.type]} · {formatAge(project.updatedAt, nowMs)}
           </AppText>
+          <Row wrap gap="xs" style={styles.badges}>
+            <Badge {...STATUS_BADGES[project.status]} />
+            {isBackedUp && <Badge icon="cloud-check" label="Backed up" />}
+          </Row>
         </View>
       </Card>
       <View style={styles.actions}>
@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     backgroundColor: fixedColors.ink,
   },
-  badges: { position: "absolute", left: 6, right: 6, bottom: 6 },
+  badges: { marginTop: spacing.sm },
   text: { padding: spacing.xs, paddingTop: spacing.sm },
   actions: { position: "absolute", top: spacing.sm, right: spacing.sm },
   actionsBackdrop: {
