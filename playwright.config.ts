@@ -1,6 +1,6 @@
 // Browser tests: the real app with the dev stand-ins, in the system's Chromium.
 import { defineConfig } from "@playwright/test";
-import { findChromium, PHONE_CONTEXT_OPTIONS } from "./dev/browser/web-app";
+import { getLaunchOptions, PHONE_CONTEXT_OPTIONS } from "./dev/browser/web-app";
 
 export default defineConfig({
   testDir: "test/e2e",
@@ -15,6 +15,6 @@ export default defineConfig({
     actionTimeout: 45_000,
     navigationTimeout: 120_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium(), args: ["--disable-gpu"] },
+    launchOptions: getLaunchOptions(),
   },
 });

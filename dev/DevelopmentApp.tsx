@@ -9,12 +9,15 @@ import { adapters } from "./stand-ins/adapters";
 import { SystemDialogHost } from "./stand-ins/SystemDialog";
 
 async function startPhone(): Promise<void> {
+  const start = performance.now();
   await Promise.all([loadPhoneState(), loadBlobs()]);
   if (getPhoneState().isNew) {
     await phoneControls.loadSamples();
     await updatePhoneState({ isNew: false });
   }
   window.phone = phoneControls;
+  // Benchmarks subtract this from the app's start-up time.
+  performance.measure("phone-start", { start });
 }
 
 export function DevelopmentApp() {

@@ -18,6 +18,10 @@ export function findChromium(): string {
   return process.env.CHROMIUM_PATH ?? which.sync("chromium");
 }
 
+export function getLaunchOptions() {
+  return { executablePath: findChromium(), args: ["--disable-gpu"] };
+}
+
 export const PHONE_CONTEXT_OPTIONS = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,

@@ -127,3 +127,8 @@ body.device-frame {
   height: 100%;
   object-fit: cover;
 }
+
+/* react-native-web ignores `thumbColor` on a switch that is on; a phone does not. */
+div:has(+ input[role="switch"]) {
+  background-color: white !important;
+}

@@ -2,19 +2,15 @@
 import { createStore, delMany, entries, set } from "idb-keyval";
 
 const database = createStore("phone-disk", "blobs");
-const storedBlobs = new Map<string, { blob: Blob; url: string }>();
-
-function cacheBlob(key: string, blob: Blob): void {
-  storedBlobs.set(key, { blob, url: URL.createObjectURL(blob) });
-}
+const storedBlobs = new Map<string, { blob: Blob; url?: string }>();
 
 export async function loadBlobs(): Promise<void> {
-  for (const [key, blob] of await entries<string, Blob>(database)) cacheBlob(key, blob);
+  for (const [key, blob] of await entries<string, Blob>(database)) storedBlobs.set(key, { blob });
 }
 
 export async function writeBlob(key: string, blob: Blob): Promise<void> {
   await set(key, blob, database);
-  cacheBlob(key, blob);
+  storedBlobs.set(key, { blob });
 }
 
 export function getBlob(key: string): Blob {
@@ -25,7 +21,10 @@ export function getBlob(key: string): Blob {
 
 /** A missing key yields a URL that fails to load, as a missing file does on a phone. */
 export function getBlobUrl(key: string): string {
-  return storedBlobs.get(key)?.url ?? `blob:${location.origin}/missing`;
+  const stored = storedBlobs.get(key);
+  if (!stored) return `blob:${location.origin}/missing`;
+  stored.url ??= URL.createObjectURL(stored.blob);
+  return stored.url;
 }
 
 export function listBlobKeys(prefix: string): string[] {
