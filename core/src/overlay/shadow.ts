@@ -33,5 +33,5 @@ export function drawCardShadow(outline: Outline): Layer[] {
 /** Goes under `layers` that are drawn straight on the picture. */
 export function drawTextShadow(layers: Layer[], color: string = OVERLAY_COLORS.shadow): Layer[] {
   const outline = layers.flatMap((layer) => layer.outline);
-  return drawShadow(outline, { color, radius: 7, strokeCount: 10, strokeOpacity: 0.02 });
+  return drawShadow(outline, { color, radius: 7, strokeCount: 10, strokeOpacity: 0.024 });
 }

@@ -1,12 +1,12 @@
 // Finds the placement at which the overlay hides the least of the photo.
 import type { Rectangle, Size } from "../math";
 import { STORY_COVERED_ZONES, type Frame } from "./frame";
-import { measureRegion, type LumaSample, type RegionStatistics } from "./luma-sample";
+import { measureRegion, type PhotoSample, type Plane } from "./sample";
 import { fitPlacement, getOverlayBounds, type Placement } from "./placement";
 
 /** A framed photo and the size of the scene to place on it. */
 export interface PlacementContext {
-  sample: LumaSample;
+  sample: PhotoSample;
   frame: Frame;
   frameSize: Size;
   photoRectangle: Rectangle;
@@ -21,7 +21,7 @@ const CANDIDATE_ROWS = [0, 0.3, 0.4, 0.5, 0.6, 0.7, 1];
 const CANDIDATE_SCALES = [1, 0.85, 0.7];
 
 /** In luma levels of edge strength. The middle of a photo usually holds its subject, even a smooth one. */
-const COST_WEIGHTS = { deviation: 0.15, middle: 5, lower: 1.5, right: 0.3, shrink: 14 };
+const COST_WEIGHTS = { unevenLight: 0.2, chroma: 3, middle: 10, lower: 10, right: 1, shrink: 35 };
 
 function getSafeArea(frame: Frame, { width, height }: Size): Rectangle {
   const margin = EDGE_MARGIN * Math.min(width, height);
@@ -31,23 +31,30 @@ function getSafeArea(frame: Frame, { width, height }: Size): Rectangle {
   return { x, y: top, width: 1 - 2 * x, height: 1 - top - bottom };
 }
 
-export function measureUnderOverlay(context: PlacementContext, placement: Placement): RegionStatistics {
-  const { sample, frameSize, photoRectangle, sceneSize } = context;
+/** The part of the photo under the overlay, in fractions of the photo. */
+export function getCoveredRegion(
+  { frameSize, photoRectangle, sceneSize }: PlacementContext,
+  placement: Placement,
+): Rectangle {
   const bounds = getOverlayBounds(placement, sceneSize, frameSize);
-  return measureRegion(sample, {
+  return {
     x: (bounds.x - photoRectangle.x) / photoRectangle.width,
     y: (bounds.y - photoRectangle.y) / photoRectangle.height,
     width: bounds.width / photoRectangle.width,
     height: bounds.height / photoRectangle.height,
-  });
+  };
 }
 
 function calculateCost(context: PlacementContext, placement: Placement): number {
-  const { edgeStrength, lumaDeviation } = measureUnderOverlay(context, placement);
+  const { luma, blueChroma, redChroma } = context.sample;
+  const region = getCoveredRegion(context, placement);
+  const { edgeStrength, deviation } = measureRegion(luma, region);
+  const measureEdges = (plane: Plane) => measureRegion(plane, region).edgeStrength;
   const distanceFromMiddle = Math.hypot(placement.x - 0.5, placement.y - 0.5);
   return (
     edgeStrength +
-    COST_WEIGHTS.deviation * lumaDeviation +
+    COST_WEIGHTS.unevenLight * deviation +
+    COST_WEIGHTS.chroma * Math.hypot(measureEdges(blueChroma), measureEdges(redChroma)) +
     COST_WEIGHTS.middle * (1 - 2 * distanceFromMiddle) +
     COST_WEIGHTS.lower * placement.y +
     COST_WEIGHTS.right * placement.x +

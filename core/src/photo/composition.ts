@@ -5,7 +5,7 @@ import { buildOverlayScene, OVERLAY_STYLES, resolveStyle } from "../overlay/buil
 import { chooseInk } from "../overlay/ink";
 import { overlayOptionsSchema, type OverlayOptions } from "../overlay/options";
 import type { RunStats } from "../runs/run";
-import { findCalmPlacement, measureUnderOverlay, type PlacementContext } from "./calm-area";
+import { findCalmPlacement, getCoveredRegion, type PlacementContext } from "./calm-area";
 import {
   CENTERED_CROP,
   constrainCrop,
@@ -15,7 +15,7 @@ import {
   getAspectRatio,
   getPhotoRectangle,
 } from "./frame";
-import { WHOLE_AREA, type LumaSample } from "./luma-sample";
+import { measureRegion, WHOLE_AREA, type PhotoSample } from "./sample";
 import { constrainPlacement, fitPlacement, placementSchema, type Placement } from "./placement";
 
 export const compositionSchema = z.object({
@@ -34,7 +34,7 @@ export type CompositionChanges = Partial<Pick<Composition, "overlay" | "placemen
 export interface CompositionSource {
   run: RunStats;
   photo: Size;
-  sample: LumaSample;
+  sample: PhotoSample;
 }
 
 function getPlacementContext(
@@ -52,7 +52,8 @@ function getTilt({ style }: OverlayOptions): number {
 
 function applyAutomaticInk(context: PlacementContext, composition: Composition): Composition {
   if (composition.isInkManual) return composition;
-  const ink = chooseInk(measureUnderOverlay(context, composition.placement).meanLuma);
+  const region = getCoveredRegion(context, composition.placement);
+  const ink = chooseInk(measureRegion(context.sample.luma, region).mean);
   return { ...composition, overlay: { ...composition.overlay, ink } };
 }
 

@@ -10,20 +10,25 @@ import {
 } from "../../src/photo/composition";
 import { getAspectRatio } from "../../src/photo/frame";
 import { getOverlayBounds } from "../../src/photo/placement";
+import { createPhotoSample } from "../../src/photo/sample";
 import { createRandom } from "../../src/random";
 import { createOptions, createRunStats } from "../overlay/support/fixtures";
 
-const SAMPLE_SIZE = { width: 48, height: 64 };
+const SAMPLE_SIZE = { width: 36, height: 48 };
 const TOLERANCE = 1e-9;
 
-/** `getLuma` receives a position in fractions of the photo, and a noise value for busy areas. */
-function createSource(getLuma: (x: number, y: number, noise: number) => number): CompositionSource {
+/** `getColor` maps a position in fractions of the photo, and a noise value, to a grey level or RGB triple. */
+function createSource(
+  getColor: (x: number, y: number, noise: number) => number | number[],
+): CompositionSource {
   const { width, height } = SAMPLE_SIZE;
   const random = createRandom(1);
-  const values = Uint8Array.from({ length: width * height }, (_, index) =>
-    getLuma((index % width) / width, Math.floor(index / width) / height, random() * 255),
-  );
-  return { run: createRunStats(), photo: { width: 3024, height: 4032 }, sample: { width, height, values } };
+  const pixels = Array.from({ length: width * height }, (_, index) => {
+    const color = getColor((index % width) / width, Math.floor(index / width) / height, random() * 255);
+    return typeof color === "number" ? [color, color, color, 255] : [...color, 255];
+  });
+  const sample = createPhotoSample(Uint8Array.from(pixels.flat()), SAMPLE_SIZE);
+  return { run: createRunStats(), photo: { width: 3024, height: 4032 }, sample };
 }
 
 function getEdges({ run, photo }: CompositionSource, { placement, overlay, frame }: Composition) {
@@ -41,13 +46,21 @@ describe("a new composition", () => {
     expect(getEdges(source, createComposition(source, numbers)).bottom).toBeLessThan(0.41);
   });
 
+  test("prefers a graded sky to plain ground", () => {
+    const source = createSource((_, y) => (y < 0.5 ? [40 + 400 * y, 50 + 200 * y, 110] : 30));
+    expect(getEdges(source, createComposition(source, numbers)).bottom).toBeLessThan(0.5);
+  });
+
   test("starts on calm ground", () => {
     const source = createSource((_, y, noise) => (y > 0.6 ? 120 : noise));
     expect(getEdges(source, createComposition(source, numbers)).top).toBeGreaterThan(0.6);
   });
 
-  test("avoids a small subject in a plain picture", () => {
-    const source = createSource((x, y) => (Math.hypot(x - 0.2, y - 0.15) < 0.05 ? 20 : 200));
+  test.each([
+    ["darker than", 20],
+    ["as bright as", [255, 74, 74]],
+  ])("avoids a small subject that is %s its plain background", (_, subjectColor) => {
+    const source = createSource((x, y) => (Math.hypot(x - 0.2, y - 0.15) < 0.05 ? subjectColor : 128));
     const { left, top } = getEdges(source, createComposition(source, numbers));
     expect(left > 0.24 || top > 0.2).toBe(true);
   });

@@ -1,20 +1,21 @@
 // Capture results that only a phone produces: a blank image and a path without a scheme.
 import { describe, expect, jest, test } from "@jest/globals";
 import { CENTERED_CROP } from "@kilosnap/core/photo/frame";
+import { createPhotoSample } from "@kilosnap/core/photo/sample";
 import type { View } from "react-native";
 import { captureRef } from "react-native-view-shot";
 import type { FileStore } from "../../src/services/adapters/files.types";
 import { captureViewAsJpeg } from "../../src/services/photo/capture.service";
-import { readLumaSample } from "../../src/services/photo/luma-sample.service";
+import { readPhotoSample } from "../../src/services/photo/photo-sample.service";
 import { createExportFile, type CaptureImage } from "../../src/services/photo/photo-export.service";
 import type { PhotoEdit } from "../../src/store/photo-edit.types";
 
 jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn(), releaseCapture: jest.fn() }));
-jest.mock("../../src/services/photo/luma-sample.service", () => ({ readLumaSample: jest.fn() }));
+jest.mock("../../src/services/photo/photo-sample.service", () => ({ readPhotoSample: jest.fn() }));
 
 const EDIT = { photo: { width: 3024, height: 4032 }, frame: "original", crop: CENTERED_CROP } as PhotoEdit;
-const BLANK_SAMPLE = { width: 2, height: 1, values: Uint8Array.of(255, 255) };
-const DRAWN_SAMPLE = { width: 2, height: 1, values: Uint8Array.of(255, 20) };
+const BLANK_SAMPLE = createPhotoSample(new Uint8Array(8).fill(255), { width: 2, height: 1 });
+const DRAWN_SAMPLE = createPhotoSample(new Uint8Array(8).fill(255, 4), { width: 2, height: 1 });
 const SMALL_BYTE_COUNT = 50_000;
 
 function createFiles(byteCount = SMALL_BYTE_COUNT): FileStore {
@@ -28,7 +29,7 @@ function createFiles(byteCount = SMALL_BYTE_COUNT): FileStore {
 
 describe("createExportFile", () => {
   test("captures again at a smaller size after a blank capture", async () => {
-    jest.mocked(readLumaSample).mockResolvedValueOnce(BLANK_SAMPLE).mockResolvedValueOnce(DRAWN_SAMPLE);
+    jest.mocked(readPhotoSample).mockResolvedValueOnce(BLANK_SAMPLE).mockResolvedValueOnce(DRAWN_SAMPLE);
     const captureImage = jest.fn<CaptureImage>();
 
     const { isReduced } = await createExportFile(createFiles(), EDIT, "photo", captureImage);
@@ -41,7 +42,7 @@ describe("createExportFile", () => {
   });
 
   test("fails with a message when every capture is blank", async () => {
-    jest.mocked(readLumaSample).mockResolvedValue(BLANK_SAMPLE);
+    jest.mocked(readPhotoSample).mockResolvedValue(BLANK_SAMPLE);
     await expect(
       createExportFile(createFiles(), EDIT, "photo", jest.fn<CaptureImage>()),
     ).rejects.toMatchObject({
@@ -50,7 +51,7 @@ describe("createExportFile", () => {
   });
 
   test("accepts a small file that is not blank", async () => {
-    jest.mocked(readLumaSample).mockResolvedValue(DRAWN_SAMPLE);
+    jest.mocked(readPhotoSample).mockResolvedValue(DRAWN_SAMPLE);
     const file = await createExportFile(createFiles(), EDIT, "photo", jest.fn<CaptureImage>());
     expect(file).toEqual({ uri: expect.stringMatching(/\.jpg$/), mimeType: "image/jpeg", isReduced: false });
   });

@@ -5,7 +5,7 @@ import {
   type Composition,
   type CompositionChanges,
 } from "@kilosnap/core/photo/composition";
-import type { LumaSample } from "@kilosnap/core/photo/luma-sample";
+import type { PhotoSample } from "@kilosnap/core/photo/sample";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { saveComposition } from "../../services/photo/photo-draft.service";
@@ -24,7 +24,7 @@ function serializeComposition(composition: Composition): string {
   return JSON.stringify(compositionSchema.parse(composition));
 }
 
-export function usePhotoEditor({ id, edit, runs: [run] }: PhotoProject, sample: LumaSample) {
+export function usePhotoEditor({ id, edit, runs: [run] }: PhotoProject, sample: PhotoSample) {
   const [{ undoStack, redoStack }, setHistory] = useState<EditHistory>({ undoStack: [], redoStack: [] });
   const hasFailedWrite = projectStore.useStore(({ unsavedIds }) => unsavedIds.includes(id));
   const save = useMutation({ mutationFn: (composition: Composition) => saveComposition(id, composition) });

@@ -1,7 +1,7 @@
 // The tiny copy of a project's photo from which the editor chooses placement and ink.
 import { useQuery } from "@tanstack/react-query";
 import { queryKeys } from "../../query/queryKeys";
-import { readLumaSample } from "../../services/photo/luma-sample.service";
+import { readPhotoSample } from "../../services/photo/photo-sample.service";
 import { getThumbnailPath } from "../../services/photo/photo-draft.service";
 import type { PhotoProject } from "../../store/project.types";
 import { useAdapters } from "../useAdapters";
@@ -11,7 +11,7 @@ export function usePhotoSample(project: PhotoProject) {
   const path = getThumbnailPath(project);
   return useQuery({
     queryKey: queryKeys.photoSample(path),
-    queryFn: () => readLumaSample(files, files.getUri(path)),
+    queryFn: () => readPhotoSample(files, files.getUri(path)),
     staleTime: Infinity,
   });
 }

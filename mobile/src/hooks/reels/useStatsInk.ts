@@ -3,11 +3,11 @@ import type { Rectangle, Size } from "@kilosnap/core/math";
 import { chooseInk } from "@kilosnap/core/overlay/ink";
 import type { OverlayInk } from "@kilosnap/core/overlay/options";
 import { fitInside } from "@kilosnap/core/photo/frame";
-import { measureRegion } from "@kilosnap/core/photo/luma-sample";
+import { measureRegion } from "@kilosnap/core/photo/sample";
 import { REEL_FORMAT } from "@kilosnap/core/reels/limits";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { queryKeys } from "../../query/queryKeys";
-import { readLumaSample } from "../../services/photo/luma-sample.service";
+import { readPhotoSample } from "../../services/photo/photo-sample.service";
 import type { Clip } from "../../store/reel-edit.types";
 import { useAdapters } from "../useAdapters";
 import { useClipFrame } from "./useClipMedia";
@@ -31,8 +31,8 @@ export function useStatsInk(projectId: string, clip: Clip, area: Rectangle): Ove
   const frameUri = useClipFrame(projectId, clip).data?.uri;
   const { data: sample } = useQuery({
     queryKey: queryKeys.photoSample(frameUri ?? ""),
-    queryFn: frameUri === undefined ? skipToken : () => readLumaSample(files, frameUri),
+    queryFn: frameUri === undefined ? skipToken : () => readPhotoSample(files, frameUri),
     staleTime: Infinity,
   });
-  return sample && chooseInk(measureRegion(sample, mapToSource(area, sample)).meanLuma);
+  return sample && chooseInk(measureRegion(sample.luma, mapToSource(area, sample.luma)).mean);
 }

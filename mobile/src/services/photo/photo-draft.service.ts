@@ -18,7 +18,7 @@ import {
   moveFileIntoProject,
   saveProject,
 } from "../project.service";
-import { readLumaSample } from "./luma-sample.service";
+import { readPhotoSample } from "./photo-sample.service";
 
 const PHOTO_OPTIONS = { maxLongSide: MAX_PHOTO_LONG_SIDE, quality: 0.95 };
 const THUMBNAIL_OPTIONS = { maxLongSide: 720, quality: 0.8 };
@@ -62,7 +62,7 @@ export async function createPhotoDraft(
   try {
     const { uri, ...photo } = await copyImage(files, draft.id, sourceUri, PHOTO_OPTIONS);
     const thumbnail = await copyImage(files, draft.id, uri, THUMBNAIL_OPTIONS);
-    const sample = await readLumaSample(files, thumbnail.uri);
+    const sample = await readPhotoSample(files, thumbnail.uri);
     const edit = { ...createComposition({ run, photo, sample }, overlay), photo };
     await saveProject({ ...draft, type: "photo", runs: [run], thumbnailFileName: thumbnail.fileName, edit });
     return draft.id;

@@ -1,13 +1,13 @@
 // Produces the file that a photo project exports: the finished JPEG or the transparent sticker.
 import type { Size } from "@kilosnap/core/math";
 import { getExportSize, MAX_PHOTO_LONG_SIDE } from "@kilosnap/core/photo/frame";
-import { measureRegion, WHOLE_AREA } from "@kilosnap/core/photo/luma-sample";
+import { measureRegion, WHOLE_AREA } from "@kilosnap/core/photo/sample";
 import { format } from "date-fns/format";
 import type { PhotoEdit } from "../../store/photo-edit.types";
 import type { FileStore } from "../adapters/files.types";
 import type { MediaMimeType } from "../adapters/library.types";
 import { UserFacingError } from "../errors";
-import { readLumaSample } from "./luma-sample.service";
+import { readPhotoSample } from "./photo-sample.service";
 
 export type ExportKind = "photo" | "sticker";
 
@@ -40,8 +40,8 @@ async function isBlankJpeg(files: FileStore, path: string, { width, height }: Si
   const maxBlankByteCount =
     BLANK_JPEG_LIMITS.headerByteCount + width * height * BLANK_JPEG_LIMITS.bytesPerPixel;
   if ((await files.getByteCount(path)) > maxBlankByteCount) return false;
-  const sample = await readLumaSample(files, files.getUri(path));
-  return measureRegion(sample, WHOLE_AREA).lumaDeviation <= MAX_BLANK_LUMA_DEVIATION;
+  const sample = await readPhotoSample(files, files.getUri(path));
+  return measureRegion(sample.luma, WHOLE_AREA).deviation <= MAX_BLANK_LUMA_DEVIATION;
 }
 
 /** Resolves to the long-side limit at which the capture succeeded. */

@@ -12,7 +12,7 @@ import { OverlayView } from "./OverlayView";
 
 const TILE = { width: 76, height: 64 };
 /** How many tiles stay in view before the selected one. */
-const LEADING_TILE_COUNT = 1.75;
+const LEADING_TILE_COUNT = 2;
 
 interface StyleTrayProps {
   run: RunStats;

@@ -1,5 +1,5 @@
 // The photo editor: header, canvas, overlay controls and the Save and Export buttons.
-import type { LumaSample } from "@kilosnap/core/photo/luma-sample";
+import type { PhotoSample } from "@kilosnap/core/photo/sample";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
@@ -16,7 +16,7 @@ import { ExportSheet } from "./ExportSheet";
 import { FramePicker } from "./FramePicker";
 import { SaveStatus } from "./SaveStatus";
 
-export function PhotoEditor({ project, sample }: { project: PhotoProject; sample: LumaSample }) {
+export function PhotoEditor({ project, sample }: { project: PhotoProject; sample: PhotoSample }) {
   const navigation = useAppNavigation();
   const editor = usePhotoEditor(project, sample);
   const [isExportOpen, setIsExportOpen] = useState(false);
