@@ -91,7 +91,7 @@ export function listCandidates(figures: readonly Figure[]): Candidates {
   const heights = figures.map(({ frame }) => frame.height).sort((first, second) => first - second);
   const medianHeight = heights[Math.floor(heights.length / 2)] ?? 1;
   // A signed figure is a difference between laps or a change of elevation.
-  const unsignedFigures = figures.filter(({ prefix }) => !/(^| )[+-]$/.test(prefix));
+  const unsignedFigures = figures.filter(({ prefix }) => !/(^| )([+-]|[▲▼] ?)$/.test(prefix));
 
   function listQuantity(quantity: Quantity, listReadings: (figure: Figure) => Reading[]): Candidate[] {
     return unsignedFigures

@@ -55,6 +55,7 @@ const DAY_THEN_NAME = new RegExp(
 const NAME_THEN_DAY = new RegExp(
   `(?:${YEAR} ?)?${MONTH_NAME} ?${DAY}(?!\\.\\d)${END}(?:st|nd|rd|th)?(?:[,.]? ?${YEAR}${END})?`,
 );
+export const MONTH_HEADING_PATTERN = new RegExp(`^${MONTH_NAME} ?(?:de )?${YEAR}\\W*$`);
 const RELATIVE_DAYS = [
   /today|heute|aujourd'hui|\bhoy\b|hoje|oggi|vandaag|dzisiaj|hari ini|сегодня|今[日天]|오늘/,
   /yesterday|gestern|\bhier\b|\bayer\b|ontem|\bieri\b|gisteren|wczoraj|kemarin|вчера|昨[日天]|어제/,

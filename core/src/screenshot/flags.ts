@@ -64,7 +64,8 @@ function isSecondRun(distance: Candidate, selected: Combination, page: PageAnaly
   const isUnused = (candidate: Candidate | undefined) => !selectedFigures.includes(candidate?.figure);
   const isProminent = getHeightRatio(distance, selected.distance) >= MIN_RIVAL_HEIGHT_RATIO;
   const isRoundPart = Number.isInteger(distance.value) && distance.value < selected.distance.value;
-  const isLapOrRecord = isRoundPart && (distance.value === 1 || !isProminent);
+  const isLapOrRecord =
+    isRoundPart && (distance.value === 1 || distance.figure.shape === "integer" || !isProminent);
   if (!isUnused(distance) || isLapOrRecord) return false;
 
   const isVerifiedSeparately = page.combinations.some(
@@ -119,12 +120,29 @@ function mayIncludePauses(duration: Candidate, others: readonly Candidate[]): bo
   });
 }
 
-function isConfirmed(selected: Combination, candidates: Candidates): boolean {
+/** Some apps give timer time and moving time a pace each, and only the runner knows which the watch shows. */
+function hasSecondTiming(selected: Combination, combinations: readonly Combination[]): boolean {
+  return combinations
+    .filter(isVerified)
+    .some(
+      ({ distance, duration, rate }) =>
+        distance === selected.distance &&
+        rate?.quantity === "pace" &&
+        selected.rate?.quantity === "pace" &&
+        rate.value !== selected.rate.value &&
+        duration.figure.role !== "elapsed" &&
+        hasDifferentValue(duration, selected.duration) &&
+        getHeightRatio(duration, selected.duration) >= MIN_RIVAL_HEIGHT_RATIO,
+    );
+}
+
+function isConfirmed(selected: Combination, { candidates, combinations }: PageAnalysis): boolean {
   const { distance, duration } = selected;
   if (!isVerified(selected)) return false;
   // One kilometre's time equals its pace, so any lap agrees with itself.
   if (distance.value === 1) return false;
-  if (mayIncludePauses(duration, candidates.durations)) return false;
+  if (mayIncludePauses(duration, candidates.durations) || hasSecondTiming(selected, combinations))
+    return false;
   return !isDominated(distance, candidates.distances) && !isDominated(duration, candidates.durations);
 }
 
@@ -135,6 +153,6 @@ export function findFlag(selected: Combination, page: PageAnalysis): FigureFlag 
     return "several-runs";
   if (page.candidates.distances.some((distance) => isSecondRun(distance, selected, page)))
     return "several-runs";
-  if (!isConfirmed(selected, page.candidates)) return "unconfirmed";
+  if (!isConfirmed(selected, page)) return "unconfirmed";
   return getDistanceM(selected) > MAX_TYPICAL_DISTANCE_M ? "several-runs" : null;
 }

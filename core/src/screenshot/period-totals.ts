@@ -1,4 +1,5 @@
 // Finds the totals of a week or a month, which agree with their average pace just as one run does.
+import { MONTH_HEADING_PATTERN } from "./date-patterns";
 import { findMinimum, isSameRow, measureVerticalGap } from "./geometry";
 import type { LabelledToken } from "./labels";
 import type { PageLine } from "./page-line";
@@ -25,11 +26,23 @@ function listWeekdayAxes(lines: readonly PageLine[]): PageLine[] {
   });
 }
 
-function listMarkers(tokens: readonly LabelledToken[], lines: readonly PageLine[]): PeriodMarker[] {
-  const headings = lines.filter(({ text }) => text.length <= MAX_HEADING_LENGTH && PERIOD_PATTERN.test(text));
-  const runCounts = tokens.filter(
-    ({ role, line, unit }) => role === "run-count" && !unit && /^\D*\d\d?\D*$/.test(line.text),
+/** Without a readable label, a count of runs is a small bare number that starts the row of a time in hours. */
+function isRunCount({ role, line, unit, frame }: LabelledToken, tokens: readonly LabelledToken[]): boolean {
+  if (unit || !/^\D*\d\d?\D*$/.test(line.text)) return false;
+  if (role !== undefined) return role === "run-count";
+  const row = tokens.filter((token) => isSameRow(token.frame, frame));
+  const startsRow = row.every(
+    (token) => token.frame.left >= frame.left && token.frame.height < frame.height * 1.5,
   );
+  return /^\d+$/.test(line.text) && startsRow && row.some(({ shape }) => shape.startsWith("hours"));
+}
+
+function listMarkers(tokens: readonly LabelledToken[], lines: readonly PageLine[]): PeriodMarker[] {
+  const headings = lines.filter(
+    ({ text }) =>
+      text.length <= MAX_HEADING_LENGTH && (PERIOD_PATTERN.test(text) || MONTH_HEADING_PATTERN.test(text)),
+  );
+  const runCounts = tokens.filter((token) => isRunCount(token, tokens));
   return [
     ...headings.map(({ frame }): PeriodMarker => ({ frame, totalsPosition: "below" })),
     ...[...runCounts, ...listWeekdayAxes(lines)].map(({ frame }): PeriodMarker => ({

@@ -50,7 +50,7 @@ const SHAPE_SOURCES: [TokenShape, string][] = [
   ["minutes-seconds", `(\\d{1,3})${MINUTE_UNIT}([0-5]?\\d)(?: ?(?:${SECOND_WORDS})(?![a-z])|$)`],
   ["stopwatch", `(\\d{1,2}):${SIXTY}[.,]?(\\d\\d)${CELL_END}`],
   ["minutes-seconds", `(\\d{1,4}):${SIXTY}${FRACTION}`],
-  ["primed", `(\\d{1,3}) ?['"] ?${SIXTY}${FRACTION}["']*`],
+  ["primed", `(\\d{1,3})(?: ?['"] ?|°)${SIXTY}${FRACTION}["']*`],
   ["primed", `(\\d{1,2})[°*., ]?${SIXTY}["']+(?!\\d\\d")`],
   ["decimal", "(\\d{1,3})[.,](\\d\\d)(?=\\d{1,2}[:'h]|\\d{1,2}m ?\\d|\\d\\d)"],
   ["decimal", "(\\d+(?:[.,]\\d{3}(?=[.,]\\d))?)[.,](\\d{1,3})"],

@@ -29,7 +29,7 @@ const ROLE_PATTERNS: [LabelRole, RegExp][] = [
   [
     "other",
     joinPatterns(
-      /[ck]alor|energ|elev|ascen|descen|gain|altit|heart|\bhr\b|[ck]aden|stride|steps?\b|power|effect|vo2/,
+      /[ck]alor|energ|elev|ascen|descen|gain|cline|altit|heart|\bhr\b|[ck]aden|stride|steps?\b|power|effect|vo2/,
       /recover|contact|zone|sleep|shoe|gear|hohe|anstieg|herz|puls|schritt|denivel|desnivel|dislivel|frequen/,
       /frecuen|pass?os|passada|心拍|心率|高[低度]|標高|海拔|爬升|消[費耗]|カロリ|ピッチ|[步歩][数频幅]|[接触]地/,
       /칼로리|심박|고도|케이던스|걸음|보폭|калори|пульс|высот|шаг/,
@@ -71,9 +71,9 @@ export function findLabelRole(text: string): LabelRole | undefined {
 
 /** Heads the totals of a week, a month or a year. */
 export const PERIOD_PATTERN = joinPatterns(
-  /week(?!end|day| ?\d)|month|\byear|all.?time|lifetime|totals|statisti|woche|monat|\bjahr|semaine|\bmois\b/,
+  /week(?!end|day| ?\d)|month|\byear|all.?time|^all$|lifetime|totals|statisti|woche|monat|\bjahr|semaine|\bmois\b/,
   /semana|\bmes\b|settiman|\bmese\b|maand|tydzien|tygod|miesiac|vecka|hafta|minggu ini|bulan|недел|месяц/,
-  /[今本先上][週周月年]|[週月年]間|累[计計][距里跑]|^[週周月年주월년]$|이번 ?[주달]|[주월연]간|누적|^20\d\d ?[年년] ?\d+ ?[月월]$/,
+  /[今本先上][週周月年]|[週月年]間|累[计計][距里跑]|^[週周月年주월년]$|이번 ?[주달]|[주월연]간|누적|^(전체|すべて)$|^20\d\d ?[年년] ?\d+ ?[月월]$/,
 );
 
 export const RUN_PATTERN = joinPatterns(

@@ -3,7 +3,11 @@ import { beforeEach, describe, expect, jest, test } from "@jest/globals";
 import { correctRun } from "@kilosnap/core/runs/edit-run";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { HealthRun } from "../../src/services/adapters/health.types";
-import { importSelectedRuns, readImportCandidates } from "../../src/services/health/health-import.service";
+import {
+  importSelectedRuns,
+  readHealthListing,
+  readImportCandidates,
+} from "../../src/services/health/health-import.service";
 import { mapHealthRun } from "../../src/services/health/health-run.mapper";
 import { syncHealthRuns } from "../../src/services/health/health-sync.service";
 import { deleteRun } from "../../src/services/run-import/delete-run.service";
@@ -13,7 +17,7 @@ import { runStore } from "../../src/store/runs.store";
 import { updateSettings } from "../../src/store/settings.store";
 
 const health = {
-  getAvailability: async () => "available",
+  getAvailability: jest.fn(async () => "available"),
   getPermission: jest.fn(async () => "granted"),
   requestPermission: jest.fn(),
   readRuns: jest.fn(),
@@ -59,6 +63,18 @@ test("the check neither prompts nor reads before access is granted", async () =>
   health.getPermission.mockResolvedValueOnce("undetermined");
   await syncRuns(createHealthRun("a"));
   expect([health.requestPermission.mock.calls, health.readRuns.mock.calls]).toEqual([[], []]);
+});
+
+test("the import screen prompts if there has been no prompt, and reports a refusal", async () => {
+  health.getPermission.mockResolvedValueOnce("undetermined");
+  health.requestPermission.mockResolvedValueOnce("denied");
+  expect(await readHealthListing(health)).toEqual({ status: "denied" });
+  expect(health.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test("the import screen reports an outdated Health Connect", async () => {
+  health.getAvailability.mockResolvedValueOnce("update-required");
+  expect(await readHealthListing(health)).toEqual({ status: "update-required" });
 });
 
 test("the runs of the first read wait for the runner's choice", async () => {

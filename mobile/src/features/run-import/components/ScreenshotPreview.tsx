@@ -61,7 +61,7 @@ const useStyles = createThemedStyles((colors) => ({
   zoomIcon: {
     position: "absolute",
     right: spacing.sm,
-    bottom: spacing.sm,
+    top: spacing.sm,
     padding: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: fixedColors.scrim,
