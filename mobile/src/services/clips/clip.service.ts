@@ -14,6 +14,13 @@ type ClipAdapters = Pick<Adapters, "files" | "library" | "videoProcessor">;
 /** Phones have few hardware encoders, and on Android cancelling one compression cancels all of them. */
 const runCopyExclusively = pLimit(1);
 
+/** Progress is broadcast, because a caller may be waiting for a copy that another caller started. */
+const progressListeners = new Set<(clipId: string, fraction: number) => void>();
+
+function broadcastProgress(clipId: string, fraction: number): void {
+  for (const listener of progressListeners) listener(clipId, fraction);
+}
+
 function createClip({ mediaType, capturedAtMs, durationMs }: MediaAsset | MediaFile): Clip {
   return { id: createId(), mediaType, capturedAtMs, durationMs };
 }
@@ -56,16 +63,25 @@ async function ensureClipCopy(
   adapters: ClipAdapters,
   projectId: string,
   clipId: string,
-  options: CompressionOptions,
+  signal: AbortSignal | undefined,
 ): Promise<void> {
-  if (options.signal?.aborted) throw new Error(`Copying clip id=${clipId} was aborted`);
+  if (signal?.aborted) throw new Error(`Copying clip id=${clipId} was aborted`);
   // Read again: the project may have changed while this call waited for its turn.
   const reelClips = getReelProject(projectId)?.edit.clips ?? [];
   const clip = reelClips.find(({ id }) => id === clipId);
   if (clip === undefined || clip.fileName !== undefined) return;
 
   const getSourceUri = () => getClipUri(adapters, projectId, clip);
-  const fileName = await writeClipCopy(adapters, { projectId, clip, reelClips, getSourceUri, ...options });
+  const onProgress = (fraction: number) => broadcastProgress(clipId, fraction);
+  const fileName = await writeClipCopy(adapters, {
+    projectId,
+    clip,
+    reelClips,
+    getSourceUri,
+    signal,
+    onProgress,
+  });
+  onProgress(1);
   await saveClipFileName(projectId, clipId, fileName);
   // Removes the copy when its clip or project was deleted during compression.
   await deleteReplacedFiles(adapters.files, projectId, [fileName]);
@@ -78,12 +94,17 @@ export async function ensureClipCopies(
   { signal, onProgress }: CompressionOptions = {},
 ): Promise<void> {
   const clips = getReelProject(projectId)?.edit.clips ?? [];
-  for (const [index, clip] of clips.entries()) {
-    if (clip.fileName !== undefined) continue;
-    const reportProgress = (fraction: number) => onProgress?.((index + fraction) / clips.length);
-    await runCopyExclusively(() =>
-      ensureClipCopy(adapters, projectId, clip.id, { signal, onProgress: reportProgress }),
-    );
-    reportProgress(1);
+  function reportProgress(clipId: string, fraction: number): void {
+    const index = clips.findIndex((clip) => clip.id === clipId);
+    if (index >= 0) onProgress?.((index + fraction) / clips.length);
+  }
+
+  progressListeners.add(reportProgress);
+  try {
+    for (const clip of clips.filter(({ fileName }) => fileName === undefined)) {
+      await runCopyExclusively(() => ensureClipCopy(adapters, projectId, clip.id, signal));
+    }
+  } finally {
+    progressListeners.delete(reportProgress);
   }
 }

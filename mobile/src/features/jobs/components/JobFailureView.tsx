@@ -6,7 +6,7 @@ import type { IconName } from "../../../components/Icon";
 import { OnlineButton } from "../../../components/OnlineButton";
 import { Screen } from "../../../components/Screen";
 import { useSubmitReel } from "../../../hooks/jobs/useSubmitReel";
-import { navigationRef, useAppNavigation } from "../../../navigation/routes";
+import { useAppNavigation } from "../../../navigation/routes";
 import type { FailureDescription } from "../../../services/jobs/job-failure.mapper";
 import type { ReelProject } from "../../../store/project.types";
 
@@ -30,11 +30,7 @@ export function JobFailureView({ project, description: { title, message, remedy 
   const getVariant = (action: typeof remedy) => (action === remedy ? "primary" : "secondary");
 
   const openEditor = () => navigation.replace("ReelEditor", { projectId });
-  function openFilmingGuide(): void {
-    // A recording returns to the editor, so the editor goes beneath the guide.
-    openEditor();
-    navigationRef.navigate("FilmingGuide", { templateId, projectId });
-  }
+  const openFilmingGuide = () => navigation.navigate("FilmingGuide", { templateId, projectId });
 
   const retryButton = (
     <OnlineButton

@@ -3,8 +3,8 @@ import { TEMPLATES } from "@kilosnap/core/reels/templates";
 import { useEffect, useState } from "react";
 import { Button } from "../../../components/Button";
 import { IconButton } from "../../../components/IconButton";
-import { Notice } from "../../../components/Notice";
 import { Row } from "../../../components/Row";
+import { SaveDeniedNotice } from "../../../components/SaveDeniedNotice";
 import { Screen } from "../../../components/Screen";
 import { useReelExport } from "../../../hooks/jobs/useReelExport";
 import { useAdapters } from "../../../hooks/useAdapters";
@@ -12,15 +12,15 @@ import { useIsForeground } from "../../../hooks/useSystemState";
 import { useAppNavigation, type ScreenProps } from "../../../navigation/routes";
 import { cancelJobNotification } from "../../../services/jobs/job-notification.service";
 import { getProjectFilePath } from "../../../services/project.service";
-import { showError } from "../../../services/toast.service";
+import { showSuccess } from "../../../services/toast.service";
 import type { ReelProject } from "../../../store/project.types";
 import { useReelProject } from "../../../store/projects.store";
-import { AddToProjectSheet } from "../components/AddToProjectSheet";
+import { RenameSheet } from "../../projects/components/ProjectSheets";
 import { MissingReelView } from "../components/MissingReelView";
 import { ReelPlayer } from "../components/ReelPlayer";
 
 function ReelPreview({ project, fileName }: { project: ReelProject; fileName: string }) {
-  const { files, notifier, system } = useAdapters();
+  const { files, notifier } = useAdapters();
   const navigation = useAppNavigation();
   const isForeground = useIsForeground();
   const uri = files.getUri(getProjectFilePath(project.id, fileName));
@@ -31,6 +31,12 @@ function ReelPreview({ project, fileName }: { project: ReelProject; fileName: st
   useEffect(() => {
     if (isForeground) void cancelJobNotification(notifier, project.id);
   }, [notifier, project.id, isForeground]);
+
+  function openProjects(): void {
+    setIsNaming(false);
+    showSuccess("Added to My projects");
+    navigation.popTo("Tabs", { screen: "Projects" });
+  }
 
   const actions = (
     <>
@@ -48,14 +54,7 @@ function ReelPreview({ project, fileName }: { project: ReelProject; fileName: st
   );
   const footer = (
     <>
-      {isSaveDenied && (
-        <Notice
-          icon="image-lock-outline"
-          tone="warning"
-          message="Not saved. Allow Kilosnap to add to your photos."
-          action={{ label: "Settings", onPress: () => void system.openAppSettings().catch(showError) }}
-        />
-      )}
+      {isSaveDenied && <SaveDeniedNotice />}
       <Button
         variant="secondary"
         label="Add to project"
@@ -79,7 +78,14 @@ function ReelPreview({ project, fileName }: { project: ReelProject; fileName: st
   return (
     <Screen title={TEMPLATES[project.edit.templateId].name} layout="fill" actions={actions} footer={footer}>
       <ReelPlayer key={uri} uri={uri} isMuted={isMuted} />
-      {isNaming && <AddToProjectSheet project={project} onClose={() => setIsNaming(false)} />}
+      {isNaming && (
+        <RenameSheet
+          heading="Add to project"
+          project={project}
+          onSaved={openProjects}
+          onClose={() => setIsNaming(false)}
+        />
+      )}
     </Screen>
   );
 }
