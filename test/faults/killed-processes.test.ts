@@ -1,4 +1,5 @@
 // The server or a worker is killed or terminated in mid-render.
+import { getPriority } from "node:os";
 import { expect, it } from "vitest";
 import { signIn } from "../../dev/backend/api-client";
 import { runQuery } from "../../dev/backend/postgres";
@@ -7,19 +8,26 @@ import { createFfmpegShim } from "../server/support/ffmpeg-shim";
 import { submitTestJob } from "../server/support/test-clip";
 import { expectRecovery } from "./support/expect-recovery";
 
+const WORKER_NICENESS = 1;
+
 const ffmpeg = await createFfmpegShim();
-const backend = await startSharedBackend(ffmpeg.settings);
+const backend = await startSharedBackend({ ...ffmpeg.settings, WORKER_NICENESS: String(WORKER_NICENESS) });
 const client = await signIn(backend);
 
-function killSupervisedWorker(): void {
+function getSupervisedWorkerId(): number {
   const readyRecord = backend.server.findLogRecords("Worker ready").at(-1);
   if (!readyRecord) throw new Error("The server has started no worker");
-  process.kill(readyRecord.pid, "SIGKILL");
+  return readyRecord.pid;
 }
+
+it("runs its own worker at a lower CPU priority than the API", () => {
+  const expectedNiceness = Math.min(getPriority(backend.processId) + WORKER_NICENESS, 19);
+  expect(getPriority(getSupervisedWorkerId())).toBe(expectedNiceness);
+});
 
 it("restarts its own worker when that is killed while joining the scenes", async () => {
   const job = await ffmpeg.startHungJob(() => submitTestJob(client), "hang-on-join");
-  killSupervisedWorker();
+  process.kill(getSupervisedWorkerId(), "SIGKILL");
   expect((await client.getJob(job.jobId)).state).toBe("processing");
   await expectRecovery(backend, client, job);
 });
