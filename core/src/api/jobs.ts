@@ -2,7 +2,7 @@
 import { z } from "zod";
 import { overlayOptionsSchema } from "../overlay/options";
 import { templateIdSchema } from "../reels/templates";
-import { runStatsSchema, timestampSchema } from "../runs/run";
+import { runStatsSchema } from "../runs/run";
 
 export const JOB_EXPIRY_MS = 30 * 60 * 1000;
 

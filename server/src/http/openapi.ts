@@ -7,7 +7,9 @@ import { z } from "zod";
 
 const binarySchema = z.unknown().meta({ type: "string", format: "binary" });
 
-export const ERROR_REPLIES = { default: errorReplySchema.describe("Error") };
+export const ERROR_REPLIES = {
+  default: { description: "Error", content: { "application/json": { schema: errorReplySchema } } },
+};
 export const EMPTY_REPLIES = { 204: z.undefined().describe("Success"), ...ERROR_REPLIES };
 export const FILE_REPLIES = { 200: binarySchema.describe("The file"), ...ERROR_REPLIES };
 export const FILE_UPLOAD = {
