@@ -10,7 +10,7 @@ export const SAMPLE_RATE = 48_000;
 export const CHANNEL_COUNT = 2;
 export const PCM_ARGUMENTS = ["-f", "f32le", "-ar", String(SAMPLE_RATE), "-ac", String(CHANNEL_COUNT)];
 
-const SAMPLES_PER_FRAME = SAMPLE_RATE / REEL_FORMAT.framesPerSecond;
+export const SAMPLES_PER_FRAME = SAMPLE_RATE / REEL_FORMAT.framesPerSecond;
 /** 10 ms: long enough to remove the click of a cut, too short to be heard as a dip. */
 const FADE_SAMPLE_COUNT = 480;
 
@@ -28,6 +28,7 @@ export function getAudioRange(source: MediaSource, segment: Segment) {
 export function buildAudioFilters(offsetMs: number, sampleCount: number): string[] {
   return [
     `asetpts=PTS-(${formatSeconds(offsetMs)})/TB`,
+    "atrim=start=0",
     `aresample=${SAMPLE_RATE}:async=1:first_pts=0`,
     `atrim=end_sample=${sampleCount}`,
   ];

@@ -5,16 +5,17 @@ import { JobError } from "../jobs/job-error";
 import { buildAudioFilters, getAudioRange, parsePcm, PCM_ARGUMENTS, reverseSamples } from "./audio";
 import { buildInputArguments, type PipeInput, runFfmpeg } from "./ffmpeg";
 import { buildFootageFilters } from "./footage-filters";
-import { buildSeekArguments, getFrameBoundary } from "./frame-times";
+import { buildSeekArguments, getFrameTime } from "./frame-times";
 import { readFrame } from "./frames";
 import { appendLayerFilters, buildRawInputArguments, drawLayerFrames, getCanvasSize } from "./layers";
 import type { MediaSource } from "./probe";
 import type { Segment } from "./segments";
 
+// `mbtree` recovers most of the size that `superfast` loses; its lookahead would be the bottleneck on one thread.
 // `stitchable` gives every segment the same parameter sets, so that they join without re-encoding.
 const ENCODER_ARGUMENTS = [
-  ...["-c:v", "libx264", "-preset", "superfast", "-crf", "21.5"],
-  ...["-x264-params", "stitchable=1:mbtree=1:rc-lookahead=10"],
+  ...["-c:v", "libx264", "-preset", "superfast", "-crf", "22"],
+  ...["-x264-params", "stitchable=1:mbtree=1:rc-lookahead=10:lookahead-threads=3"],
   ...["-color_range", "tv", "-colorspace", "bt709", "-color_primaries", "bt709", "-color_trc", "bt709"],
   ...["-chroma_sample_location", "left"],
 ];
@@ -36,7 +37,7 @@ async function openSource(source: MediaSource, { pictures }: Segment, signal: Ab
     });
     return { inputArguments: buildRawInputArguments(REEL_FORMAT, "rgb24", 0), pipeInputs: [[data]] };
   }
-  const seekArguments = buildSeekArguments(source, first.sourceIndex, (pictures.at(-1) ?? first).sourceIndex);
+  const seekArguments = buildSeekArguments(source, first.sourceIndex);
   return { inputArguments: [...seekArguments, ...buildInputArguments(source.path)], pipeInputs: [] };
 }
 
@@ -67,7 +68,7 @@ export async function encodeSegment(
   const audioRange = getAudioRange(source, segment);
   const audioPath = `${outputPath}.pcm`;
   if (audioRange) {
-    const offsetMs = audioRange.startMs - getFrameBoundary(source, segment.pictures[0].sourceIndex);
+    const offsetMs = audioRange.startMs - getFrameTime(source, segment.pictures[0].sourceIndex);
     const audioFilters = buildAudioFilters(offsetMs, audioRange.sampleCount).join(",");
     outputArguments.push("-map", "0:a:0", "-af", audioFilters, ...PCM_ARGUMENTS, `file:${audioPath}`);
   }

@@ -14,17 +14,7 @@ export interface FfmpegOptions {
   pipeInputs?: readonly PipeInput[];
 }
 
-/** The program exited with a non-zero status. */
-export class FfmpegExitError extends Error {
-  constructor(
-    program: string,
-    readonly exitCode: number | null,
-    stderr: string,
-  ) {
-    super(`${program} exited with status ${exitCode}: ${stderr.trim()}`);
-    this.name = "FfmpegExitError";
-  }
-}
+type Program = "ffmpeg" | "ffprobe";
 
 const STDOUT_FD = 1;
 const STDERR_FD = 2;
@@ -66,9 +56,16 @@ async function writePipeInput(input: PipeInput, pipe: Duplex): Promise<void> {
   pipe.end();
 }
 
+function createExitError(program: Program, exitCode: number | null, stderr: string): Error {
+  const message = `${program} exited with status ${exitCode}: ${stderr.trim()}`;
+  // ffprobe only reads its input, so its ordinary failure status always means a bad file.
+  const isInputInvalid = program === "ffprobe" ? exitCode === 1 : stderr.includes("Invalid data found");
+  return isInputInvalid ? new JobError("clip_unreadable", message) : new Error(message);
+}
+
 /** Yields the program's standard output. Ending the iteration early kills the program. */
 async function* streamProgram(
-  program: "ffmpeg" | "ffprobe",
+  program: Program,
   programArguments: readonly string[],
   { signal, pipeInputs = [] }: FfmpegOptions,
   readOutput: (stdout: Duplex) => AsyncIterable<Buffer> = (stdout) => stdout,
@@ -79,8 +76,6 @@ async function* streamProgram(
     ["-c", SUPERVISOR_SCRIPT, "sh", program, "-v", "error", ...programArguments],
     {
       stdio: ["ignore", "pipe", "pipe", "pipe", ...pipeInputs.map(() => "pipe" as const)],
-      // In its own process group, so that a signal sent to the server's group does not end a render.
-      detached: true,
     },
   );
   await once(child, "spawn");
@@ -120,7 +115,7 @@ async function* streamProgram(
     if (failure) throw failure.reason;
     // Checked before the status: ffmpeg 5 exits with 0 when only closing the output file fails.
     if (stderr.includes("No space left on device")) throw new JobError("storage_full", stderr.trim());
-    if (exitCode !== 0) throw new FfmpegExitError(program, exitCode, stderr);
+    if (exitCode !== 0) throw createExitError(program, exitCode, stderr);
   } finally {
     clearTimeout(stallTimer);
     signal?.removeEventListener("abort", abort);

@@ -3,7 +3,7 @@ import type { Size } from "@kilosnap/core/math";
 import { REEL_FORMAT } from "@kilosnap/core/reels/limits";
 import { buildColourFilters } from "./colour";
 import { buildStepExpression, buildTableExpression } from "./expression";
-import { buildSelectFilter, formatSeconds } from "./frame-times";
+import { buildSelectFilters, formatSeconds } from "./frame-times";
 import type { MediaSource } from "./probe";
 import { getBaseZoom, getZoom, type Segment } from "./segments";
 import { FRAME_DURATION_MS } from "./timing";
@@ -35,7 +35,7 @@ function buildPictureFilters(source: MediaSource, { pictures }: Segment): string
   for (const { sourceIndex } of pictures)
     pictureCounts.set(sourceIndex, (pictureCounts.get(sourceIndex) ?? 0) + 1);
   return [
-    buildSelectFilter(source, [...pictureCounts.keys()]),
+    ...buildSelectFilters(source, [...pictureCounts.keys()]),
     ...buildRepeatFilters([...pictureCounts.values()]),
   ];
 }

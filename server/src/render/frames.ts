@@ -4,7 +4,7 @@ import sharp from "sharp";
 import { JobError } from "../jobs/job-error";
 import { buildToneMapFilters, REEL_COLOUR } from "./colour";
 import { buildInputArguments, streamFfmpeg } from "./ffmpeg";
-import { buildSeekArguments, buildSelectFilter, findFrameIndex, getFrameTime } from "./frame-times";
+import { buildSeekArguments, buildSelectFilters, findFrameIndex, getFrameTime } from "./frame-times";
 import type { MediaSource } from "./probe";
 
 const BYTES_PER_PIXEL = { gray: 1, rgb24: 3, rgba: 4 } as const;
@@ -132,12 +132,12 @@ export async function* readFrames(
   const [firstIndex] = frameIndexes;
   if (firstIndex === undefined) return;
 
-  const filters = [buildSelectFilter(source, frameIndexes), ...buildPictureFilters(source, options)];
+  const filters = [...buildSelectFilters(source, frameIndexes), ...buildPictureFilters(source, options)];
   const output = streamFfmpeg(
     [
       ...(options.keyframesOnly ? ["-skip_frame", "nokey"] : []),
       ...(options.fastDecode ? ["-skip_loop_filter", "all"] : []),
-      ...buildSeekArguments(source, firstIndex, frameIndexes.at(-1) ?? firstIndex),
+      ...buildSeekArguments(source, firstIndex),
       ...buildInputArguments(source.path),
       ...["-map", "0:v:0", "-vf", filters.join(","), "-fps_mode", "passthrough"],
       ...["-frames:v", String(frameIndexes.length), "-threads", "1", "-f", "rawvideo", "pipe:1"],

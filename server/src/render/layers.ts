@@ -19,8 +19,9 @@ export function buildRawInputArguments(
   ];
 }
 
-export function getCanvasSize({ size }: SceneLayer): Size {
-  return { width: 2 * Math.ceil(size.width / 2), height: 2 * Math.ceil(size.height / 2) };
+export function getCanvasSize({ size, downscale = 1 }: SceneLayer): Size {
+  const getEvenSide = (side: number) => 2 * Math.ceil(side / downscale / 2);
+  return { width: getEvenSide(size.width), height: getEvenSide(size.height) };
 }
 
 /** The scene's frames that are drawn for `segment`; `overlay` repeats the last of them. */
@@ -34,10 +35,12 @@ function listDrawnFrames(layer: SceneLayer, { firstFrameIndex, frameCount }: Seg
 /** Draws each frame when ffmpeg is ready for it, as RGBA with straight alpha. */
 export function* drawLayerFrames(layer: SceneLayer, segment: Segment): Generator<Uint8Array> {
   const { width, height } = getCanvasSize(layer);
+  const scale = 1 / (layer.downscale ?? 1);
   const context = createCanvas(width, height).getContext("2d");
   for (const frameIndex of listDrawnFrames(layer, segment)) {
     context.clearRect(0, 0, width, height);
     context.save();
+    context.scale(scale, scale);
     layer.drawFrame(context, frameIndex);
     context.restore();
     const { data } = context.getImageData(0, 0, width, height);
@@ -60,9 +63,11 @@ export function appendLayerFilters(
     }));
     return buildStepExpression("t", steps);
   });
+  const { downscale = 1 } = layer;
+  const scaleFilter = `scale=iw*${downscale}:ih*${downscale}:out_color_matrix=bt709:out_range=tv:flags=bilinear`;
   return [
     `${graph}[below${inputIndex}]`,
-    `[${inputIndex}:v]scale=out_color_matrix=bt709:out_range=tv:flags=area,format=yuva420p[layer${inputIndex}]`,
+    `[${inputIndex}:v]${scaleFilter},format=yuva420p[layer${inputIndex}]`,
     `[below${inputIndex}][layer${inputIndex}]overlay='${x}':'${y}'`,
   ].join(";");
 }

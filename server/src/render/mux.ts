@@ -1,11 +1,8 @@
-// Joins rendered scenes into one MP4: video packets are copied, and the sound is encoded once.
-import { type FileHandle, open, readFile } from "node:fs/promises";
+// Joins rendered scenes into one MP4 by copying their packets, without starting a process.
+import { type FileHandle, open } from "node:fs/promises";
 import path from "node:path";
-import { buffer } from "node:stream/consumers";
 import { REEL_FORMAT } from "@kilosnap/core/reels/limits";
 import {
-  ADTS,
-  BufferSource,
   EncodedAudioPacketSource,
   EncodedPacketSink,
   EncodedVideoPacketSource,
@@ -18,32 +15,8 @@ import {
   type StreamTargetChunk,
 } from "mediabunny";
 import { JobError } from "../jobs/job-error";
-import { PCM_ARGUMENTS } from "./audio";
-import { getPipeUrl, streamFfmpeg } from "./ffmpeg";
+import { countAacPackets, spliceAacPackets } from "./aac";
 import type { RenderedScenes } from "./render-scenes";
-
-const AAC_PRIMING_SAMPLE_COUNT = 1024;
-
-async function* readFiles(filePaths: readonly string[]): AsyncGenerator<Buffer> {
-  for (const filePath of filePaths) yield await readFile(filePath);
-}
-
-/** Encodes all the sound as one stream; joined AAC streams drift by their padding at every cut. */
-async function encodeAudio(pcmPaths: readonly string[], signal: AbortSignal) {
-  const ffmpegArguments = [
-    ...[...PCM_ARGUMENTS, "-i", getPipeUrl(0)],
-    // Instagram refuses edit lists, so the encoder's priming replaces the first samples to keep sync.
-    ...["-af", `atrim=start_sample=${AAC_PRIMING_SAMPLE_COUNT},asetpts=N,afade=d=0.01`],
-    ...["-c:a", "aac", "-aac_coder", "fast", "-b:a", "128k", "-f", "adts", "-flush_packets", "0", "pipe:1"],
-  ];
-  const adts = await buffer(streamFfmpeg(ffmpegArguments, { signal, pipeInputs: [readFiles(pcmPaths)] }));
-  const track = await new Input({ source: new BufferSource(adts), formats: [ADTS] }).getPrimaryAudioTrack();
-  const decoderConfig = await track?.getDecoderConfig();
-  if (!track || !decoderConfig) throw new Error("the AAC encoder wrote no audio track");
-  const packets = [];
-  for await (const packet of new EncodedPacketSink(track).packets()) packets.push(packet);
-  return { packets, decoderConfig };
-}
 
 /** Yields the packets of all segments in decoding order, with timestamps on the reel's timeline. */
 async function* readVideoPackets(segmentPaths: readonly string[]) {
@@ -84,9 +57,8 @@ export async function muxReel(
   { workDirectory, outputPath, signal }: { workDirectory: string; outputPath: string; signal: AbortSignal },
 ): Promise<void> {
   const resolveFile = (fileName: string) => path.join(workDirectory, fileName);
-  const audio = await encodeAudio(
-    clips.map((clip) => resolveFile(clip.audioFile)),
-    signal,
+  const audioPackets = spliceAacPackets(
+    clips.map(({ audioFile, frameCount }) => ({ audioPath: resolveFile(audioFile), frameCount })),
   );
   const videoPaths = clips.flatMap((clip) => clip.videoFiles.map(resolveFile));
 
@@ -103,13 +75,14 @@ export async function muxReel(
       frameRate: REEL_FORMAT.framesPerSecond,
       maximumPacketCount: frameCount,
     });
-    output.addAudioTrack(audioSource, { maximumPacketCount: audio.packets.length });
+    output.addAudioTrack(audioSource, { maximumPacketCount: countAacPackets(frameCount) });
     await output.start();
 
+    let nextAudio = await audioPackets.next();
     const addAudioUntil = async (timeS: number) => {
-      while (audio.packets[0] && audio.packets[0].timestamp <= timeS) {
-        await audioSource.add(audio.packets[0], { decoderConfig: audio.decoderConfig });
-        audio.packets.shift();
+      while (!nextAudio.done && nextAudio.value.packet.timestamp <= timeS) {
+        await audioSource.add(nextAudio.value.packet, { decoderConfig: nextAudio.value.decoderConfig });
+        nextAudio = await audioPackets.next();
       }
     };
     for await (const { packet, decoderConfig } of readVideoPackets(videoPaths)) {

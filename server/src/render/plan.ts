@@ -15,6 +15,8 @@ export type SceneTiming =
 export interface SceneLayer {
   /** Rendering cost grows with this area, so keep it close to what is drawn. */
   size: Size;
+  /** Draws at this fraction (1/N) of the resolution, for soft effects. `drawFrame` still uses output pixels. */
+  downscale?: number;
   /** Top-left corner of the canvas in the output frame; rounded down to even pixels (4:2:0 chroma). */
   getPosition(frameIndex: number): Point;
   /** Draws on a cleared canvas. Frames may be asked for in any order. */
@@ -31,6 +33,8 @@ export interface ScenePlan {
   zoom?: { from: number; to: number };
   /** Multipliers applied to the footage under the layers; 1 leaves it unchanged. */
   getGrade?(frameIndex: number): { brightness: number; saturation: number };
+  /** Output row of the runner's face, when it is known; the stats keep clear of it. */
+  faceY?: number;
   /** The clip's own sound, none, or synthesised mono samples at 48 kHz. */
   audio: "source" | "silent" | Float32Array;
   layers: readonly SceneLayer[];

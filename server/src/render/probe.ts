@@ -7,8 +7,8 @@ import { isClipTooLong, REEL_LIMITS } from "@kilosnap/core/reels/limits";
 import sharp from "sharp";
 import { z } from "zod";
 import { JobError } from "../jobs/job-error";
-import { parseColourTags, SRGB_COLOUR, type SourceColour } from "./colour";
-import { buildInputArguments, FfmpegExitError, streamFfprobe } from "./ffmpeg";
+import { probeColour, SRGB_COLOUR, type SourceColour } from "./colour";
+import { buildInputArguments, streamFfprobe } from "./ffmpeg";
 
 /** `width` and `height` are those of the upright picture, in square pixels. */
 export interface MediaSource extends Size {
@@ -30,7 +30,8 @@ export interface MediaSource extends Size {
 // Limits the packet list of an overlong file; a list that reaches it is refused as too long.
 const READ_LIMIT_S = (2 * REEL_LIMITS.maxClipDurationMs) / 1000;
 const DEFAULT_FRAME_INTERVAL_MS = 1000 / 30;
-const INVALID_INPUT_EXIT_CODE = 1;
+/** A stream that states a duration this much longer than its packets cover is truncated. */
+const MAX_MISSING_MS = 500;
 
 const PROBE_ENTRIES = [
   "format=start_time",
@@ -70,12 +71,7 @@ async function readReport(filePath: string, signal?: AbortSignal): Promise<Probe
     ...["-of", "json=compact=1", "-show_entries", PROBE_ENTRIES, "-read_intervals", `%+${READ_LIMIT_S}`],
     ...buildInputArguments(filePath),
   ];
-  try {
-    return reportSchema.parse(await json(streamFfprobe(probeArguments, signal)));
-  } catch (error) {
-    if (!(error instanceof FfmpegExitError) || error.exitCode !== INVALID_INPUT_EXIT_CODE) throw error;
-    throw new JobError("clip_unreadable", "ffprobe cannot parse the file", { cause: error });
-  }
+  return reportSchema.parse(await json(streamFfprobe(probeArguments, signal)));
 }
 
 function assertPixelCount({ width, height }: Size): void {
@@ -129,7 +125,7 @@ async function probeVideo(filePath: string, signal?: AbortSignal): Promise<Media
   if (isClipTooLong(durationMs)) {
     throw new JobError("clip_too_long", `the clip exceeds ${REEL_LIMITS.maxClipDurationMs} ms`);
   }
-  if (frames.length === 0 || (video.duration ?? 0) * 1000 > durationMs + 500) {
+  if (frames.length === 0 || (video.duration ?? 0) * 1000 > durationMs + MAX_MISSING_MS) {
     throw new JobError("clip_unreadable", "the file is truncated");
   }
 
@@ -141,7 +137,7 @@ async function probeVideo(filePath: string, signal?: AbortSignal): Promise<Media
     framesPerSecond: 1000 / frameIntervalMs,
     frameTimesMs,
     keyframeTimesMs: frames.filter((frame) => frame.isKeyframe).map((frame) => frame.timeMs),
-    colour: parseColourTags(video),
+    colour: await probeColour(filePath, video, signal),
     hasAudio: report.streams.find((stream) => stream.codec_type === "audio")?.codec_name !== undefined,
   };
 }

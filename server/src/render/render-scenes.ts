@@ -1,8 +1,8 @@
-// Executes the scenes of one clip: encoded video segments and one PCM file in the work directory.
+// Executes the scenes of one clip: encoded video segments and one AAC file in the work directory.
 import { randomUUID } from "node:crypto";
-import { writeFile } from "node:fs/promises";
 import path from "node:path";
 import pLimit from "p-limit";
+import { encodeAac } from "./aac";
 import { buildSceneAudio, concatenateSamples } from "./audio";
 import { encodeSegment } from "./encode-segment";
 import { applyGain, calculateGain } from "./loudness";
@@ -78,8 +78,12 @@ export async function renderScenes(
     const sounds = segmentSounds.filter((_, index) => segments[index]?.sceneIndex === sceneIndex);
     return buildSceneAudio(scene, applyGain(concatenateSamples(sounds), gain));
   });
-  const audioFile = `${attemptId}.pcm`;
-  await writeFile(path.join(options.workDirectory, audioFile), concatenateSamples(sceneSounds));
+  const audioFile = `${attemptId}.aac`;
+  await encodeAac(
+    concatenateSamples(sceneSounds),
+    path.join(options.workDirectory, audioFile),
+    options.signal,
+  );
 
   return {
     videoFiles: segments.map((segment) => segment.fileName),

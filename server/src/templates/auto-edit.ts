@@ -11,11 +11,12 @@ export const planAutoEditClip: ClipPlanner = async (context) => {
   const { source, signal } = context;
   if (source.mediaType === "video") return planKmSplitsClip(context);
 
-  const getCenter = await followRunner(source, { startMs: 0, endMs: 0 }, signal);
+  const { getCenter, faceY } = await followRunner(source, { startMs: 0, endMs: 0 }, signal);
   const scene: ScenePlan = {
     timing: { type: "freeze", atMs: 0, durationMs: getSceneDuration(context) },
     getCropCenter: () => getCenter(0),
     zoom: { from: 1, to: PHOTO_ZOOM },
+    faceY,
     audio: "silent",
     layers: [],
   };

@@ -61,7 +61,6 @@ export async function renderClip(options: RenderClipOptions): Promise<RenderedCl
 
   const source = await probeMedia(inputPath, { mediaType: clip.mediaType, signal });
   const planClip = CLIP_PLANNERS[request.kind];
-  if (!planClip) throw new Error(`No planner is registered for ${request.kind}`);
   const plan = await planClip({ request, clip, clipIndex, source, signal });
   const scenes = plan.scenes.map(summariseScene);
   await onPlanned?.(scenes.reduce((sum, scene) => sum + scene.frameCount * FRAME_DURATION_MS, 0));

@@ -11,7 +11,7 @@ import { planSpiderClip } from "./spider";
 import type { ClipPlanner } from "./template";
 import { planWebShooterClip } from "./web-shooter";
 
-export const CLIP_PLANNERS: Partial<Record<TemplateId, ClipPlanner>> = {
+export const CLIP_PLANNERS: Record<TemplateId, ClipPlanner> = {
   kmsplits: planKmSplitsClip,
   aura: planAuraClip,
   cutedit: planCutEditClip,

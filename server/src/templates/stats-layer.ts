@@ -2,11 +2,11 @@
 import { clamp, type Rectangle } from "@kilosnap/core/math";
 import { buildOverlayScene, resolveStyle } from "@kilosnap/core/overlay/build-scene";
 import { chooseInk } from "@kilosnap/core/overlay/ink";
-import type { Scene } from "@kilosnap/core/overlay/scene";
+import type { Scene, Shape } from "@kilosnap/core/overlay/scene";
 import { REEL_FORMAT } from "@kilosnap/core/reels/limits";
 import { MIN_STATS_SCENE_MS, STATS_HOLD_MS } from "@kilosnap/core/reels/scene-lengths";
-import { getStatsRectangle } from "@kilosnap/core/reels/stats-placement";
-import { Path2D, type SKRSContext2D } from "@napi-rs/canvas";
+import { getStatsRectangle, STATS_RISE_PIXELS } from "@kilosnap/core/reels/stats-placement";
+import { createCanvas, Path2D, type SKRSContext2D } from "@napi-rs/canvas";
 import { readFrame } from "../render/frames";
 import { getCropRectangle } from "../render/framing";
 import type { SceneLayer, ScenePlan } from "../render/plan";
@@ -15,13 +15,13 @@ import type { ClipContext } from "./template";
 
 const COUNT_UP_MS = 1000;
 const ENTRANCE_FRAME_COUNT = 8;
-const ENTRANCE_RISE_PIXELS = 48;
 
 function easeOut(fraction: number): number {
   return 1 - (1 - clamp(fraction, 0, 1)) ** 2;
 }
 
-function paintScene(context: SKRSContext2D, { shapes }: Scene): void {
+function paintShapes(context: SKRSContext2D, shapes: readonly Shape[], scale: number): void {
+  context.scale(scale, scale);
   context.lineJoin = "round";
   for (const { path, color, opacity = 1, strokeWidth } of shapes) {
     context.globalAlpha = opacity;
@@ -34,6 +34,18 @@ function paintScene(context: SKRSContext2D, { shapes }: Scene): void {
       context.stroke(new Path2D(path));
     }
   }
+}
+
+/** Shadows are most of the painting, and too soft to show which digit casts them, so they are painted once. */
+function paintShadows({ width, height, shapes }: Scene, scale: number) {
+  const canvas = createCanvas(Math.ceil(width * scale), Math.ceil(height * scale));
+  const context = canvas.getContext("2d");
+  paintShapes(
+    context,
+    shapes.filter((shape) => shape.isShadow),
+    scale,
+  );
+  return context.getImageData(0, 0, canvas.width, canvas.height);
 }
 
 /**
@@ -51,17 +63,24 @@ export function addCountingOverlay(
     countSceneFrames(timing) - convertToFrames(STATS_HOLD_MS),
   );
   const finalScene = buildScene(1);
-  const { x, y, width, height } = getStatsRectangle(finalScene);
+  const { x, y, width, height } = getStatsRectangle(finalScene, scene.faceY);
+  const scale = width / finalScene.width;
+  const shadows = paintShadows(finalScene, scale);
   const getEntrance = (frameIndex: number) =>
     hasEntrance ? easeOut((frameIndex + 1) / ENTRANCE_FRAME_COUNT) : 1;
 
   const layer: SceneLayer = {
     size: { width, height },
     staticFromFrameIndex,
-    getPosition: (frameIndex) => ({ x, y: y + ENTRANCE_RISE_PIXELS * (1 - getEntrance(frameIndex)) }),
+    getPosition: (frameIndex) => ({ x, y: y + STATS_RISE_PIXELS * (1 - getEntrance(frameIndex)) }),
     drawFrame(context, frameIndex) {
-      context.scale(width / finalScene.width, height / finalScene.height);
-      paintScene(context, buildScene(easeOut(frameIndex / staticFromFrameIndex)));
+      const { shapes } = buildScene(easeOut(frameIndex / staticFromFrameIndex));
+      context.putImageData(shadows, 0, 0);
+      paintShapes(
+        context,
+        shapes.filter((shape) => !shape.isShadow),
+        scale,
+      );
       if (getEntrance(frameIndex) === 1) return;
       // Fades the finished picture; fading each shape would show the ones beneath it.
       context.globalCompositeOperation = "destination-out";
@@ -103,7 +122,7 @@ export async function addStatsOverlay(scene: ScenePlan, context: ClipContext): P
   const options = { ...overlay };
   // The other styles have their own background, so the frame is not decoded for them.
   if (resolveStyle(run, overlay.style) === "numbers") {
-    const area = getStatsRectangle(buildOverlayScene(run, overlay));
+    const area = getStatsRectangle(buildOverlayScene(run, overlay), scene.faceY);
     options.ink ??= chooseInk(await measureLumaUnder(area, scene, context));
   }
   return addCountingOverlay(scene, (progress) => buildOverlayScene(run, options, progress), {

@@ -51,3 +51,14 @@ test.each([24, 60])(
     expect(frameNumbers).toEqual([readFrameNumber(analysed), readFrameNumber(analysed)]);
   },
 );
+
+test.each([
+  ["one tick per frame", ["-video_track_timescale", "30"]],
+  ["ticks shorter than a microsecond", ["-video_track_timescale", "10000000"]],
+  ["a start time above zero", ["-output_ts_offset", "1.25"]],
+])("frames are addressed exactly in a clip with %s", async (_name, outputArguments) => {
+  const expected = [8, 9, 14, 29];
+  const timesMs = expected.map((frameNumber) => (frameNumber * 1000) / 30);
+  const frames = await decodeFrames(await writeClip(directory, { outputArguments }), { timesMs });
+  expect(frames.map(readFrameNumber)).toEqual(expected);
+});

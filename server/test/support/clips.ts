@@ -1,5 +1,6 @@
 // Generates tiny clips. Each frame carries its number in a strip that survives scaling and encoding.
 import { randomUUID } from "node:crypto";
+import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import type { Size } from "@kilosnap/core/math";
 import { getPipeUrl, runFfmpeg } from "@kilosnap/server/render/ffmpeg";
@@ -86,4 +87,22 @@ export async function convertClip(clipPath: string, outputArguments: readonly st
   const outputPath = path.join(path.dirname(clipPath), `${randomUUID()}.${extension}`);
   await runFfmpeg(["-i", clipPath, ...outputArguments, outputPath]);
   return outputPath;
+}
+
+/** Sets the first track's display matrix in place; ffmpeg's option for this differs between versions. */
+export async function rotateClip(clipPath: string, clockwiseDegrees: number): Promise<string> {
+  const bytes = await readFile(clipPath);
+  const matrixOffset = bytes.indexOf("tkhd", bytes.lastIndexOf("moov")) + 44;
+  const angle = (clockwiseDegrees * Math.PI) / 180;
+  for (const [index, value] of [
+    Math.cos(angle),
+    Math.sin(angle),
+    0,
+    -Math.sin(angle),
+    Math.cos(angle),
+  ].entries()) {
+    bytes.writeInt32BE(Math.round(value * 0x10000), matrixOffset + 4 * index);
+  }
+  await writeFile(clipPath, bytes);
+  return clipPath;
 }

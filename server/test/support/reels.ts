@@ -63,13 +63,18 @@ export async function renderReel(input: ReelInput) {
   return { path: options.outputPath, ...(await assembleReel({ ...options, renderedClips })) };
 }
 
-/** Renders hand-written scenes of one clip, and resolves to the video's path. */
+/** Renders hand-written scenes of one clip, joins `repeatCount` copies and resolves to the video's path. */
 export async function renderPlan(
   clipPath: string,
   scenes: (Partial<ScenePlan> & Pick<ScenePlan, "timing">)[],
+  repeatCount = 1,
 ) {
   const options = await createOutputOptions(clipPath);
   const scenePlans = scenes.map((scene): ScenePlan => ({ audio: "source", layers: [], ...scene }));
-  await muxReel([await renderScenes(await probeMedia(clipPath), scenePlans, options)], options);
+  const rendered = await renderScenes(await probeMedia(clipPath), scenePlans, options);
+  await muxReel(
+    Array.from({ length: repeatCount }, () => rendered),
+    options,
+  );
   return options.outputPath;
 }

@@ -1,7 +1,9 @@
 // Moves the 9:16 crop of a wider picture so that the runner stays in it.
 import { clamp, lerp, type Point, type Size } from "@kilosnap/core/math";
+import { REEL_FORMAT } from "@kilosnap/core/reels/limits";
 import { fitSize, readFrames } from "../../render/frames";
 import { FRAME_CENTER, getCropRectangle } from "../../render/framing";
+import type { ScenePlan } from "../../render/plan";
 import type { MediaSource } from "../../render/probe";
 import { detectPeople, type PersonBox } from "../../vision/people";
 import type { TimeRange } from "../trim";
@@ -9,6 +11,11 @@ import type { TimeRange } from "../trim";
 export interface Detection {
   timeMs: number;
   box: PersonBox;
+}
+
+export interface Framing extends Pick<ScenePlan, "faceY"> {
+  /** The crop centre at a source time. */
+  getCenter(timeMs: number): Point;
 }
 
 const DETECTION_SIDE = 400;
@@ -21,6 +28,8 @@ const TRAVEL_COST = 0.5;
 const SMOOTHING_OFFSETS_MS = [-240, -180, -120, -60, 0, 60, 120, 180, 240];
 /** A runner who stays within this fraction of the crop's width gets a still frame. */
 const STILL_FRACTION = 0.2;
+/** How far down a person's box the face is. */
+const FACE_FRACTION = 0.1;
 
 /** Whether filling 9:16 cuts off enough of the sides to lose someone. */
 export function isCropped(source: Size): boolean {
@@ -76,15 +85,7 @@ async function detectInRange(source: MediaSource, { startMs, endMs }: TimeRange,
   return (await Promise.all(detections)).flat();
 }
 
-/** Returns the crop centre for a source time in `range`; the picture's centre when nobody is found. */
-export async function followRunner(
-  source: MediaSource,
-  range: TimeRange,
-  signal: AbortSignal,
-): Promise<(timeMs: number) => Point> {
-  const track = isCropped(source) ? selectMainTrack(await detectInRange(source, range, signal)) : [];
-  if (track.length === 0) return () => FRAME_CENTER;
-
+function createCameraPath(source: Size, track: readonly Detection[]): Framing["getCenter"] {
   const left = Math.min(...track.map(getCenterX));
   const right = Math.max(...track.map(getCenterX));
   if ((right - left) * source.width < STILL_FRACTION * getCropRectangle(source).width) {
@@ -96,5 +97,20 @@ export async function followRunner(
       0,
     );
     return { ...FRAME_CENTER, x: sum / SMOOTHING_OFFSETS_MS.length };
+  };
+}
+
+/** Frames the runner throughout `range`; the picture's centre when nobody is found. */
+export async function followRunner(
+  source: MediaSource,
+  range: TimeRange,
+  signal: AbortSignal,
+): Promise<Framing> {
+  const track = isCropped(source) ? selectMainTrack(await detectInRange(source, range, signal)) : [];
+  const middleBox = track[track.length >> 1]?.box;
+  if (!middleBox) return { getCenter: () => FRAME_CENTER };
+  return {
+    getCenter: createCameraPath(source, track),
+    faceY: (middleBox.y + FACE_FRACTION * middleBox.height) * REEL_FORMAT.height,
   };
 }
