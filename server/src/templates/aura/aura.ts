@@ -4,14 +4,24 @@ import type { ScenePlan } from "../../render/plan";
 import { FRAME_DURATION_MS } from "../../render/timing";
 import { findThrow } from "../../vision/throw/find-throw";
 import { listTrackPoints } from "../../vision/throw/tracked-throw";
-import { addClosingStats } from "../stats-layer";
-import type { ClipPlanner } from "../template";
+import { addStatsOverlay } from "../stats-layer";
+import type { ClipContext, ClipPlanner } from "../template";
 import { getTrimRange } from "../trim";
-import { createAuraLayer, createAuraPainter } from "./aura-layer";
-import { buildEffectFrames, getEffectFrame, getGrade } from "./effect-frames";
+import { createLayerBuilder } from "./aura-layers";
+import { buildEffectFrames, type EffectFrame, getEffectFrame, getGrade } from "./effect-frames";
 import { chooseKeyFrames } from "./key-frames";
 import { synthesiseCatch, synthesiseIgnition, synthesiseRise } from "./sound";
+import { moveStatsClear } from "./stats-position";
 import { buildTimeline } from "./timeline";
+
+async function addStats(scene: ScenePlan, frame: EffectFrame, context: ClipContext): Promise<ScenePlan> {
+  const withStats = await addStatsOverlay(scene, context);
+  const statsLayers = withStats.layers.slice(scene.layers.length);
+  return {
+    ...withStats,
+    layers: [...scene.layers, ...statsLayers.map((layer) => moveStatsClear(layer, frame))],
+  };
+}
 
 export const planAuraClip: ClipPlanner = async (context) => {
   const { source, request, signal } = context;
@@ -23,7 +33,7 @@ export const planAuraClip: ClipPlanner = async (context) => {
   const timeline = buildTimeline(range.startMs, catchFrame.timeMs, turnFrame.timeMs);
   const { sourceTimesMs, ignitionIndex, returnIndex, catchIndex } = timeline;
   const frames = buildEffectFrames(source, trackedThrow, timeline);
-  const paintAura = createAuraPainter(frames, colour);
+  const buildLayers = createLayerBuilder(frames, colour);
 
   const [startMs = range.startMs] = sourceTimesMs;
   const throwScene: ScenePlan = {
@@ -43,14 +53,15 @@ export const planAuraClip: ClipPlanner = async (context) => {
       getCropCenter: (frameIndex) => getEffectFrame(sceneFrames, frameIndex).cropCenter,
       getGrade: (frameIndex) => getGrade(getEffectFrame(sceneFrames, frameIndex)),
       audio: synthesise(sceneFrames.length),
-      layers: [createAuraLayer(sceneFrames, paintAura)],
+      layers: buildLayers(sceneFrames),
     };
   };
+  const holdScene = planGlowScene(catchIndex, frames.length, synthesiseCatch);
   const scenes = [
     throwScene,
     planGlowScene(ignitionIndex, returnIndex, synthesiseIgnition),
     planGlowScene(returnIndex, catchIndex, synthesiseRise),
-    planGlowScene(catchIndex, frames.length, synthesiseCatch),
+    await addStats(holdScene, getEffectFrame(frames, catchIndex), context),
   ];
-  return { scenes: await addClosingStats(scenes, context), track: listTrackPoints(trackedThrow) };
+  return { scenes, track: listTrackPoints(trackedThrow) };
 };

@@ -1,5 +1,5 @@
 // Works out, for each output frame, where the shoe and its trail are and how strongly the aura burns.
-import { clamp, type Point, type Size } from "@kilosnap/core/math";
+import { clamp, lerp, type Point, type Size } from "@kilosnap/core/math";
 import { REEL_FORMAT } from "@kilosnap/core/reels/limits";
 import { FRAME_CENTER, getCropRectangle, mapToOutput } from "../../render/framing";
 import { getDistance } from "../../vision/throw/similarity";
@@ -16,9 +16,10 @@ export interface EffectFrame {
   /** Where the source picture's top-left corner lies; it moves with the crop. */
   pictureOrigin: Point;
   center: Point;
+  length: number;
   /** The length that scales the effects: the shoe's, but never so small or large that they are lost. */
   unit: number;
-  /** 0 before the ignition, 1 while the shoe burns. */
+  /** 0 before the ignition, 1 during the return, and lower in the hold so that the hand shows. */
   intensity: number;
   /** Rises to 1 and decays at the ignition and at the catch. */
   flare: number;
@@ -39,8 +40,9 @@ const MIN_UNIT = 150;
 const MAX_UNIT = 260;
 const IGNITION_START_FRAME = 2;
 const IGNITION_END_FRAME = 15;
+const HOLD_FADE = 0.28;
 const TRAIL_FRAME_COUNT = 18;
-const TRAIL_POINTS_PER_FRAME = 4;
+const TRAIL_POINTS_PER_FRAME = 12;
 const MAX_TRAIL_UNITS = 4.2;
 
 function getPulse(elapsedFrames: number, attackFrames: number, decayFrames: number): number {
@@ -57,8 +59,8 @@ function listRecentPositions(
   return recent.flatMap((shoe, age) => {
     const earlier = recent[age + 1] ?? shoe;
     return Array.from({ length: TRAIL_POINTS_PER_FRAME }, (_, step) => ({
-      x: shoe.x + ((earlier.x - shoe.x) * step) / TRAIL_POINTS_PER_FRAME,
-      y: shoe.y + ((earlier.y - shoe.y) * step) / TRAIL_POINTS_PER_FRAME,
+      x: lerp(shoe.x, earlier.x, step / TRAIL_POINTS_PER_FRAME),
+      y: lerp(shoe.y, earlier.y, step / TRAIL_POINTS_PER_FRAME),
     }));
   });
 }
@@ -101,8 +103,11 @@ export function buildEffectFrames(
       cropCenter,
       pictureOrigin: toOutput({ x: 0, y: 0 }),
       center: toOutput(shoe),
+      length: shoe.length * cutoutScale,
       unit,
-      intensity: smoothstep(IGNITION_START_FRAME, IGNITION_END_FRAME, framesSinceIgnition),
+      intensity:
+        smoothstep(IGNITION_START_FRAME, IGNITION_END_FRAME, framesSinceIgnition) -
+        HOLD_FADE * smoothstep(4, 24, framesSinceCatch),
       flare: Math.max(
         0.6 * getPulse(framesSinceIgnition - IGNITION_END_FRAME, 6, 7),
         getPulse(framesSinceCatch - 1, 2, 6),
@@ -122,10 +127,9 @@ export function getGrade({ intensity, framesSinceCatch }: EffectFrame): {
   brightness: number;
   saturation: number;
 } {
-  const dimming = intensity * (1 - 0.25 * smoothstep(0, 20, framesSinceCatch));
   return {
-    brightness: 1 - 0.42 * dimming + 0.6 * getPulse(framesSinceCatch, 1, 2),
-    saturation: 1 - 0.2 * dimming,
+    brightness: 1 - 0.38 * intensity + 0.6 * getPulse(framesSinceCatch, 1, 2),
+    saturation: 1 - 0.2 * intensity,
   };
 }
 

@@ -2,7 +2,7 @@
 import type { Rectangle } from "@kilosnap/core/math";
 import { REEL_FORMAT } from "@kilosnap/core/reels/limits";
 import type { SKRSContext2D } from "@napi-rs/canvas";
-import { blurPlane, halvePlane, type Plane, samplePlane } from "../../vision/throw/plane";
+import { blurPlane, dilatePlane, halvePlane, type Plane, samplePlane } from "../../vision/throw/plane";
 import { smoothstep } from "./easing";
 import type { EffectFrame } from "./effect-frames";
 import { buildFuelField } from "./fuel";
@@ -16,14 +16,16 @@ export interface FlameStyle {
 }
 
 /** The bloom is blurred at a quarter of the field's resolution; its radius is in those cells. */
-const BLOOM_RADIUS = 6;
-const BLOOM_OPACITY = 1.35;
+const BLOOM_RADIUS = 7;
+const BLOOM_OPACITY = 2;
+/** Subtracted so that the bloom reaches 0 inside the layer. */
+const BLOOM_FLOOR = 0.004;
 /** Noise tiles per effect unit. Fewer along y stretch the tongues upwards. */
 const TONGUE_FREQUENCY = { x: 0.42, y: 0.17 };
 const SWAY_FREQUENCY = 0.14;
 /** In effect units per second. */
 const RISE_SPEED = 2.6;
-const SWAY_CELLS = 15;
+const SWAY_CELLS = 13;
 const EROSION = 0.62;
 
 export function drawFlames(
@@ -36,7 +38,10 @@ export function drawFlames(
   const field = buildFuelField(frame, distances, bounds);
   const { width, height, data, cellSize } = field;
   const fuel = { width, height, data };
-  const bloom = blurPlane(blurPlane(halvePlane(halvePlane(fuel)), BLOOM_RADIUS), BLOOM_RADIUS);
+  const coarseFuel = halvePlane(halvePlane(fuel));
+  const bloom = blurPlane(blurPlane(coarseFuel, BLOOM_RADIUS), BLOOM_RADIUS);
+  // Noise is the costly part, so it is sampled only where a flame can reach.
+  const flameArea = dilatePlane(coarseFuel, 2);
   const timeS = frame.index / REEL_FORMAT.framesPerSecond;
   const flicker = 1 + 0.3 * sampleNoise(noise, timeS * 0.9, 0.3);
   const bloomGain = BLOOM_OPACITY * frame.intensity * flicker;
@@ -47,10 +52,10 @@ export function drawFlames(
   for (let row = 0; row < height; row++) {
     const y = (field.y + row * cellSize - frame.center.y) / frame.unit + RISE_SPEED * timeS;
     for (let column = 0; column < width; column++) {
-      const glow = samplePlane(bloom, (column - 1.5) / 4, (row - 1.5) / 4);
-      if (glow < 0.002) continue;
+      const glow = samplePlane(bloom, (column - 1.5) / 4, (row - 1.5) / 4) - BLOOM_FLOOR;
+      if (glow <= 0) continue;
       let heat = 0;
-      if (glow > 0.015) {
+      if ((flameArea.data[(row >> 2) * flameArea.width + (column >> 2)] ?? 0) > 0.04) {
         const x = (field.x + column * cellSize - frame.center.x) / frame.unit;
         const looseness = 1 - (data[row * width + column] ?? 0);
         const sway = sampleNoise(noise, SWAY_FREQUENCY * x + 0.5, SWAY_FREQUENCY * (y - timeS)) * looseness;

@@ -9,7 +9,7 @@ export interface FuelField extends Plane, Point {
   cellSize: number;
 }
 
-const CELLS_PER_UNIT = 52;
+const CELLS_PER_UNIT = 48;
 // Lengths are in effect units.
 const AURA_REACH = 0.46;
 const FLARE_REACH = 0.5;
