@@ -21,7 +21,7 @@ const CANDIDATE_ROWS = [0, 0.3, 0.4, 0.5, 0.6, 0.7, 1];
 const CANDIDATE_SCALES = [1, 0.85, 0.7];
 
 /** In luma levels of edge strength. The middle of a photo usually holds its subject, even a smooth one. */
-const COST_WEIGHTS = { unevenLight: 0.2, chroma: 3, middle: 10, lower: 10, right: 1, shrink: 35 };
+const COST_WEIGHTS = { lumaVariance: 0.005, chroma: 3, middle: 10, lower: 10, right: 1, shrink: 35 };
 
 function getSafeArea(frame: Frame, { width, height }: Size): Rectangle {
   const margin = EDGE_MARGIN * Math.min(width, height);
@@ -53,7 +53,7 @@ function calculateCost(context: PlacementContext, placement: Placement): number 
   const distanceFromMiddle = Math.hypot(placement.x - 0.5, placement.y - 0.5);
   return (
     edgeStrength +
-    COST_WEIGHTS.unevenLight * deviation +
+    COST_WEIGHTS.lumaVariance * deviation ** 2 +
     COST_WEIGHTS.chroma * Math.hypot(measureEdges(blueChroma), measureEdges(redChroma)) +
     COST_WEIGHTS.middle * (1 - 2 * distanceFromMiddle) +
     COST_WEIGHTS.lower * placement.y +

@@ -2,7 +2,7 @@
 import { listAvailableStyles, OVERLAY_STYLES, resolveStyle } from "@kilosnap/core/overlay/build-scene";
 import type { OverlayOptions, OverlayStyle } from "@kilosnap/core/overlay/options";
 import type { RunStats } from "@kilosnap/core/runs/run";
-import { useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { ScrollView, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Touchable } from "../../../components/Touchable";
@@ -27,14 +27,19 @@ export function StyleTray({ run, options, inset, onSelect }: StyleTrayProps) {
   const availableStyles = listAvailableStyles(run);
   const selectedIndex = availableStyles.indexOf(resolveStyle(run, options.style));
 
-  useEffect(() => {
-    scrollRef.current?.scrollTo({
-      x: Math.max(0, selectedIndex - LEADING_TILE_COUNT) * (TILE.width + spacing.xs),
-    });
+  const scrollToSelection = useCallback(() => {
+    const x = Math.max(0, selectedIndex - LEADING_TILE_COUNT) * (TILE.width + spacing.xs);
+    scrollRef.current?.scrollTo({ x });
   }, [selectedIndex]);
+  useEffect(scrollToSelection, [scrollToSelection]);
 
   return (
-    <ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false}>
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={scrollToSelection}
+    >
       <View role="radiogroup" aria-label="Style" style={[styles.tray, { paddingHorizontal: inset }]}>
         {availableStyles.map((style, index) => (
           <Touchable

@@ -1,5 +1,5 @@
 // The sheet that saves or shares the finished photo, or the overlay alone as a sticker.
-import { fitInside, getAspectRatio, getExportSize } from "@kilosnap/core/photo/frame";
+import { fitInside, getAspectRatio } from "@kilosnap/core/photo/frame";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
@@ -33,10 +33,8 @@ function PhotoPreview({ project }: { project: PhotoProject }) {
 }
 
 export function ExportSheet({ project, onClose }: { project: PhotoProject; onClose: () => void }) {
-  const { photo, frame, crop, overlay } = project.edit;
   const [kind, setKind] = useState<ExportKind>("photo");
   const { pendingCapture, mutation } = usePhotoExport(project);
-  const { width, height } = getExportSize(photo, frame, crop);
 
   function getButtonProps(destination: ExportOptions["destination"]) {
     return {
@@ -58,7 +56,7 @@ export function ExportSheet({ project, onClose }: { project: PhotoProject; onClo
         <OptionCardGroup label="What to export">
           <OptionCard
             title="Photo"
-            caption={`${width} × ${height}`}
+            caption="Full resolution"
             isChecked={kind === "photo"}
             onPress={() => setKind("photo")}
           >
@@ -72,7 +70,7 @@ export function ExportSheet({ project, onClose }: { project: PhotoProject; onClo
           >
             <View style={[styles.preview, styles.rounded]}>
               <Checkerboard />
-              <OverlayView run={project.runs[0]} options={overlay} isThumbnail />
+              <OverlayView run={project.runs[0]} options={project.edit.overlay} isThumbnail />
             </View>
           </OptionCard>
         </OptionCardGroup>

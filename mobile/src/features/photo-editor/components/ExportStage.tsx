@@ -51,6 +51,11 @@ function PhotoStage({ project, capture, scene, size }: ExportStageProps & { scen
   const { photo, crop, placement } = project.edit;
   const pointsPerPixel = 1 / PixelRatio.get();
   const frameSize = { width: size.width * pointsPerPixel, height: size.height * pointsPerPixel };
+  // A capture rounds a fractional size up and leaves a white edge, so the last partial point is trimmed.
+  const captureSize = {
+    width: Math.floor(size.width / PixelRatio.get()),
+    height: Math.floor(size.height / PixelRatio.get()),
+  };
 
   // Laid out at one point per pixel and a whole-pixel offset, the photo is neither downsampled nor resampled.
   const { x, y, width, height } = getPhotoRectangle(crop, photo, size);
@@ -63,7 +68,7 @@ function PhotoStage({ project, capture, scene, size }: ExportStageProps & { scen
   const pixelGridStyle = { ...size, transform: [{ scaleX: pointsPerPixel }, { scaleY: pointsPerPixel }] };
 
   return (
-    <View ref={targetRef} collapsable={false} style={[styles.frame, frameSize]}>
+    <View ref={targetRef} collapsable={false} style={[styles.frame, captureSize]}>
       <View style={[styles.pixelGrid, pixelGridStyle]}>
         {/* The core Image never decodes to a hardware bitmap, which Android cannot capture. */}
         <Image
