@@ -83,7 +83,7 @@ export async function writeAthleteClip(
       ...["-r", String(framesPerSecond), "-i", "pipe:0"],
       ...["-vf", `scale=out_color_matrix=bt709,format=yuv420p,noise=c0s=${noiseStrength}:c0f=t`],
       ...["-c:v", "libx264", "-preset", "veryfast", "-crf", "20", "-g", String(framesPerSecond)],
-      ...["-colorspace", "bt709", "-movflags", "+faststart", outputPath],
+      ...["-maxrate", "8M", "-bufsize", "8M", "-colorspace", "bt709", "-movflags", "+faststart", outputPath],
     ],
     { input: Readable.from(drawFrames(), { objectMode: false }) },
   );

@@ -72,8 +72,14 @@ function scoreExposure({ histogram, channels }: PhotoStatistics): number {
   return factors.reduce((product, factor) => product * clamp(factor, 0, 1), 1);
 }
 
+/** Most of a runner's box is background between the limbs, so only the head and torso are measured. */
+function getBodyCore({ x, y, width, height }: Rectangle): Rectangle {
+  return { x: x + 0.35 * width, y, width: 0.3 * width, height: 0.6 * height };
+}
+
 /** `person` is in fractions of the photo. */
 export function scorePhoto(statistics: PhotoStatistics, person?: Rectangle): number {
-  const quality = scoreSharpness(statistics, person ?? FRAME_MIDDLE) * scoreExposure(statistics);
+  const subject = person ? getBodyCore(person) : FRAME_MIDDLE;
+  const quality = scoreSharpness(statistics, subject) * scoreExposure(statistics);
   return person ? quality : quality * NO_PERSON_FACTOR;
 }

@@ -3,23 +3,26 @@ import { JobError } from "../jobs/job-error";
 import { findWidestStride, getFacingSign } from "../vision/pose/stride";
 import { cutOutPerson } from "./pose/cut-out";
 import { createCutOutLayer } from "./pose/cut-out-layer";
-import { findPeople, refineMoment } from "./pose/find-people";
-import { getFrozenCrop, type Moment, planFrozenMoment } from "./pose/frozen-moment";
+import { findPeople, type Moment, refineMoment } from "./pose/find-people";
+import { getFrozenCrop, planFrozenMoment } from "./pose/frozen-moment";
 import type { ClipContext, ClipPlanner } from "./template";
 
-/** Not 3: at a runner's three steps a second, every sample would show the same phase of the stride. */
-const SEARCH_FRAMES_PER_SECOND = 4;
-const HALF_STEP_MS = 200;
+/** A passing runner is wholly inside an upright frame for about 0.4 s, and inside a wide one for about 1 s. */
+const SEARCH_FRAMES_PER_SECOND = { upright: 4, wide: 2 };
+/** The sparse samples miss the peaks, so the steps before and after the best one are compared too. */
+const STRIDE_REFINEMENT = { marginMs: 465, variant: "lite" } as const;
 const BACKGROUND_GRADE = { brightness: 0.5, saturation: 0.15 };
 
 async function findStrideMoment(context: ClipContext): Promise<Moment> {
-  const tracks = await findPeople(context, SEARCH_FRAMES_PER_SECOND);
-  const coarseSample = findWidestStride(tracks.flat(), context.source);
+  const { source } = context;
+  const orientation = source.width > source.height ? "wide" : "upright";
+  const tracks = await findPeople(context, SEARCH_FRAMES_PER_SECOND[orientation]);
+  const coarseSample = findWidestStride(tracks.flat(), source);
   const track = coarseSample && tracks.find((samples) => samples.includes(coarseSample));
   if (!track) throw new JobError("no_person_found", "no pose has its head and both feet in view");
 
-  const samples = await refineMoment(context, track, coarseSample, HALF_STEP_MS);
-  return { track, sample: findWidestStride(samples, context.source) ?? coarseSample };
+  const samples = await refineMoment(context, { track, sample: coarseSample }, STRIDE_REFINEMENT);
+  return { track, sample: findWidestStride(samples, source) ?? coarseSample };
 }
 
 export const planFreezeClip: ClipPlanner = async (context) => {

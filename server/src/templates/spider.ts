@@ -3,15 +3,15 @@ import { JobError } from "../jobs/job-error";
 import { getHipCenter, getStature } from "../vision/pose/body";
 import { findJumps, type Jump } from "../vision/pose/jump";
 import { selectBest } from "../vision/pose/select-best";
-import { findPeople, refineMoment } from "./pose/find-people";
-import { type Moment, planFrozenMoment } from "./pose/frozen-moment";
+import { findPeople, type Moment, refineMoment } from "./pose/find-people";
+import { planFrozenMoment } from "./pose/frozen-moment";
 import { createSpiderWebLayer, listSpiderWebs } from "./pose/spider-webs";
 import { measureDistanceToEdge } from "./pose/web";
 import type { ClipContext, ClipPlanner } from "./template";
 
 /** Even a low jump is in the air for two samples. */
 const SEARCH_FRAMES_PER_SECOND = 6;
-const APEX_MARGIN_MS = 135;
+const APEX_REFINEMENT = { marginMs: 135, variant: "full" } as const;
 const MAX_JUMP_ATTEMPTS = 3;
 /** A web with this much room, in output pixels, is worth `WEB_BONUS` statures of height. */
 const FULL_WEB_LENGTH = 300;
@@ -20,7 +20,7 @@ const FOOTAGE_GRADE = { brightness: 0.82, saturation: 1.15 };
 
 /** The highest frame of the jump, favouring one whose hands have room for webs; none without a hand in view. */
 async function findApexMoment(context: ClipContext, { track, apex }: Jump): Promise<Moment | undefined> {
-  const samples = await refineMoment(context, track, apex, APEX_MARGIN_MS);
+  const samples = await refineMoment(context, { track, sample: apex }, APEX_REFINEMENT);
   const candidates = samples
     .map((sample) => ({ track, sample, webs: listSpiderWebs(context.source, { track, sample }) }))
     .filter(({ webs }) => webs.length > 0);

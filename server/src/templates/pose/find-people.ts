@@ -1,14 +1,20 @@
 // The sparse search that every pose template starts with.
 import { JobError } from "../../jobs/job-error";
-import { getMeanConfidence } from "../../vision/models/pose-landmarker";
+import { getMeanConfidence, type PoseModelVariant } from "../../vision/models/pose-landmarker";
 import type { PoseSample, PoseTrack } from "../../vision/pose/track";
 import { refineTrack, trackPeople } from "../../vision/pose/track-people";
 import type { ClipContext } from "../template";
 import { getTrimRange, type TimeRange } from "../trim";
 
+/** One pose of one person. */
+export interface Moment {
+  track: PoseTrack;
+  sample: PoseSample;
+}
+
 /** A track needs one pose this clear, which scenery that merely resembles a body does not give. */
 const MIN_PEAK_CONFIDENCE = 0.56;
-const KEY_MOMENT_FRAMES_PER_SECOND = 15;
+const DENSE_FRAMES_PER_SECOND = 15;
 
 /** Resolves to the tracks within the clip's trims. Throws `no_person_found` when there are none. */
 export async function findPeople(context: ClipContext, framesPerSecond: number): Promise<PoseTrack[]> {
@@ -31,20 +37,13 @@ export function getSampleRange(context: ClipContext, samples: PoseTrack, marginM
   };
 }
 
-/** Dense, more accurate poses within `marginMs` of `sample`. */
+/** Dense poses within `marginMs` of `sample`. */
 export function refineMoment(
   context: ClipContext,
-  track: PoseTrack,
-  sample: PoseSample,
-  marginMs: number,
+  { track, sample }: Moment,
+  { marginMs, variant }: { marginMs: number; variant: PoseModelVariant },
 ): Promise<PoseTrack> {
   const { source, signal } = context;
   const range = getSampleRange(context, [sample], marginMs);
-  return refineTrack(track, {
-    source,
-    signal,
-    variant: "full",
-    framesPerSecond: KEY_MOMENT_FRAMES_PER_SECOND,
-    ...range,
-  });
+  return refineTrack(track, { source, signal, variant, framesPerSecond: DENSE_FRAMES_PER_SECOND, ...range });
 }

@@ -6,18 +6,12 @@ import type { MediaSource } from "../../render/probe";
 import { convertToFrames } from "../../render/timing";
 import { listJoints } from "../../vision/models/pose-landmarker";
 import { getBounds } from "../../vision/pose/body";
-import type { PoseSample, PoseTrack } from "../../vision/pose/track";
 import { addClosingStats } from "../stats-layer";
 import type { ClipContext, ClipPlan } from "../template";
 import { getEntranceProgress } from "./effect-layer";
-import { getSampleRange } from "./find-people";
+import { getSampleRange, type Moment } from "./find-people";
 import { createFollowingScene, type CropPath, followTrack } from "./follow-track";
 import { getPlayedRange } from "./played-range";
-
-export interface Moment {
-  track: PoseTrack;
-  sample: PoseSample;
-}
 
 export interface FreezeEffect {
   layers: SceneLayer[];
@@ -27,8 +21,9 @@ export interface FreezeEffect {
 
 const FREEZE_DURATION_MS = 1600;
 const GRADE_FRAME_COUNT = 5;
-/** An untrimmed clip plays for this long on each side of the freeze, while the person is in it. */
-const PLAY_DURATION_MS = 2000;
+/** An untrimmed clip plays for this long before and after the freeze, while the person is in it. */
+const LEAD_IN_MS = 1500;
+const LEAD_OUT_MS = 2000;
 const ABSENCE_MARGIN_MS = 1000;
 
 function getCropPath(source: MediaSource, { track, sample }: Moment): CropPath {
@@ -50,8 +45,8 @@ export async function planFrozenMoment(
   const atMs = moment.sample.timeMs;
   const presence = getSampleRange(context, moment.track, ABSENCE_MARGIN_MS);
   const { startMs, endMs } = getPlayedRange(context, {
-    startMs: Math.max(presence.startMs, atMs - PLAY_DURATION_MS),
-    endMs: Math.min(presence.endMs, atMs + PLAY_DURATION_MS),
+    startMs: Math.max(presence.startMs, atMs - LEAD_IN_MS),
+    endMs: Math.min(presence.endMs, atMs + LEAD_OUT_MS),
   });
   const cropPath = getCropPath(source, moment);
 

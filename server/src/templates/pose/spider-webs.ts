@@ -4,7 +4,8 @@ import { mapToOutput } from "../../render/framing";
 import type { MediaSource } from "../../render/probe";
 import { listVisibleHands } from "../../vision/pose/hands";
 import { createEffectLayer, getEntranceProgress } from "./effect-layer";
-import { getFrozenCrop, type Moment } from "./frozen-moment";
+import type { Moment } from "./find-people";
+import { getFrozenCrop } from "./frozen-moment";
 import { drawWeb, listWebExtents, type Web, WEB_MARGIN } from "./web";
 
 const GROWTH_FRAME_COUNT = 14;

@@ -5,6 +5,7 @@ import type { SceneLayer, ScenePlan } from "../../render/plan";
 import type { MediaSource } from "../../render/probe";
 import { countSceneFrames, FRAME_DURATION_MS } from "../../render/timing";
 import { containsPoint, lerpPoint, measureAngle } from "../../vision/pose/body";
+import type { HandSample } from "../../vision/pose/reach";
 import { findInterval } from "../../vision/pose/track";
 import { createEffectLayer, getEntranceProgress } from "./effect-layer";
 import { getShownTime } from "./follow-track";
@@ -13,7 +14,7 @@ import { drawWeb, listWebExtents, type Web, WEB_MARGIN } from "./web";
 /** In source pixels and source time. */
 export interface WebLine {
   /** In ascending time; the reel plays them from the last to the first. */
-  fingertips: readonly (Point & { timeMs: number })[];
+  handSamples: readonly HandSample[];
   anchor: Point;
   shotTimeMs: number;
 }
@@ -25,12 +26,12 @@ const MAX_TRACKING_GAP_MS = 350;
 
 function getWeb(source: MediaSource, scene: ScenePlan, line: WebLine, frameIndex: number): Web | undefined {
   const timeMs = getShownTime(source, scene.timing, frameIndex);
-  const { previous, next, fraction } = findInterval(line.fingertips, timeMs);
+  const { previous, next, fraction } = findInterval(line.handSamples, timeMs);
   const isTracked =
     previous.timeMs <= timeMs &&
     timeMs <= next.timeMs &&
     next.timeMs - previous.timeMs <= MAX_TRACKING_GAP_MS;
-  const fingertip = lerpPoint(previous, next, fraction);
+  const fingertip = lerpPoint(previous.fingertip, next.fingertip, fraction);
   const crop = getCropRectangle(source, scene.getCropCenter?.(frameIndex));
   if (!isTracked || !containsPoint(crop, fingertip)) return undefined;
   return { ...WEB_SHAPE, origin: mapToOutput(fingertip, crop), angle: measureAngle(fingertip, line.anchor) };
@@ -45,7 +46,7 @@ export function createWebLineLayers(source: MediaSource, scene: ScenePlan, line:
   if (extents.length === 0) return [];
 
   const layer = createEffectLayer(extents, WEB_MARGIN, {
-    staticFromFrameIndex: webs.findLastIndex((web) => web !== undefined) + 1,
+    staticFromFrameIndex: Math.min(webs.findLastIndex((web) => web !== undefined) + 1, webs.length - 1),
     drawFrame(context, frameIndex) {
       const web = webs[frameIndex];
       const elapsedMs = line.shotTimeMs - getShownTime(source, scene.timing, frameIndex);

@@ -7,7 +7,7 @@ import { applySigmoid, createModelRunner } from "./runtime";
 const INPUT_SIDE = 224;
 const VALUES_PER_ANCHOR = 12;
 const KEYPOINTS_OFFSET = 4;
-const MIN_SCORE = 0.4;
+const MIN_SCORE = 0.5;
 /** The diameter of the circle that encloses the body, plus a quarter. */
 const REGION_SIDE_PER_RADIUS = 2.5;
 

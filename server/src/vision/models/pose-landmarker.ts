@@ -13,7 +13,7 @@ export interface Joint extends Point {
 }
 
 export type BodySide = Record<
-  "shoulder" | "elbow" | "wrist" | "knuckle" | "hip" | "knee" | "ankle" | "toe",
+  "shoulder" | "elbow" | "wrist" | "knuckle" | "hip" | "knee" | "ankle" | "heel" | "toe",
   Joint
 >;
 
@@ -91,6 +91,7 @@ function decodePose(landmarks: Float32Array, heatmaps: Float32Array, region: Reg
     hip: decodeJoint(23 + offset),
     knee: decodeJoint(25 + offset),
     ankle: decodeJoint(27 + offset),
+    heel: decodeJoint(29 + offset),
     toe: decodeJoint(31 + offset),
   });
   return {

@@ -1,10 +1,10 @@
 // Finds the Web Shooter gesture in a person's poses: an arm held out in one direction.
 import { clamp, type Point, type Rectangle } from "@kilosnap/core/math";
 import type { Pose } from "../models/pose-landmarker";
-import { getStature, measureDistance } from "./body";
+import { getHipCenter, getStature, measureDistance } from "./body";
 import { type Hand, listVisibleHands } from "./hands";
 import { selectBest } from "./select-best";
-import type { PoseTrack } from "./track";
+import type { PoseSample, PoseTrack } from "./track";
 
 export interface Reach {
   track: PoseTrack;
@@ -14,19 +14,26 @@ export interface Reach {
   heldSamples: PoseTrack;
 }
 
+export interface HandSample extends PoseSample {
+  fingertip: Point;
+}
+
 /** How far the fingertip may stray before the gesture is over, in statures. */
 const MAX_ARM_DEVIATION = 0.2;
+/** How far a hand may move against the hips between two dense samples, in statures. */
+const MAX_HAND_STEP = 0.35;
 const HANGING_ARM_WEIGHT = 0.02;
 
+function measureOffset(from: Point, to: Point, pose: Pose): Point {
+  return { x: (to.x - from.x) / getStature(pose), y: (to.y - from.y) / getStature(pose) };
+}
+
 function measureArm({ shoulder, fingertip }: Hand, pose: Pose): Point {
-  return {
-    x: (fingertip.x - shoulder.x) / getStature(pose),
-    y: (fingertip.y - shoulder.y) / getStature(pose),
-  };
+  return measureOffset(shoulder, fingertip, pose);
 }
 
 /** Matches by position, since the model swaps left and right from frame to frame on a body seen side-on. */
-export function findReachingHand(pose: Pose, arm: Point, area: Rectangle): Hand | undefined {
+function findReachingHand(pose: Pose, arm: Point, area: Rectangle): Hand | undefined {
   const getDeviation = (hand: Hand) => measureDistance(measureArm(hand, pose), arm);
   const hands = listVisibleHands(pose, area).filter((hand) => getDeviation(hand) <= MAX_ARM_DEVIATION);
   return selectBest(hands, (hand) => -getDeviation(hand));
@@ -57,4 +64,23 @@ export function findLongestReach(tracks: readonly PoseTrack[], area: Rectangle):
     tracks.flatMap((track) => listReaches(track, area)),
     scoreReach,
   );
+}
+
+function findSameHand(pose: Pose, known: HandSample, area: Rectangle): Hand | undefined {
+  const knownOffset = measureOffset(getHipCenter(known.pose), known.fingertip, known.pose);
+  const getStep = ({ fingertip }: Hand) =>
+    measureDistance(measureOffset(getHipCenter(pose), fingertip, pose), knownOffset);
+  const hands = listVisibleHands(pose, area).filter((hand) => getStep(hand) <= MAX_HAND_STEP);
+  return selectBest(hands, (hand) => -getStep(hand));
+}
+
+/** Finds the last sample in which a hand reaches along `arm`, and follows that hand back to the first. */
+export function followHandBackwards(samples: PoseTrack, arm: Point, area: Rectangle): HandSample[] {
+  const handSamples: HandSample[] = [];
+  for (const sample of samples.toReversed()) {
+    const [known] = handSamples;
+    const hand = known ? findSameHand(sample.pose, known, area) : findReachingHand(sample.pose, arm, area);
+    if (hand) handSamples.unshift({ ...sample, fingertip: hand.fingertip });
+  }
+  return handSamples;
 }

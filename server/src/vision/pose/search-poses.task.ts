@@ -10,6 +10,8 @@ import fitPose from "./fit-pose.task";
 
 const MAX_PERSON_COUNT = 2;
 const SAME_BODY_DISTANCE_PER_SIDE = 0.25;
+/** A larger body would be mostly outside the frame; such a detection is usually scenery. */
+const MAX_REGION_PER_IMAGE_HEIGHT = 2;
 const TILE_STEP_PER_SIDE = 0.6;
 const SEARCH_SIDE_PER_BOX_SIDE = 1.6;
 
@@ -51,7 +53,7 @@ async function detectPoses(image: RgbImage, searchRegions: readonly Region[]): P
   const regions: Region[] = [];
   for (const searchRegion of searchRegions) {
     const region = await findBodyRegion(image, searchRegion);
-    if (region) regions.push(region);
+    if (region && region.height <= MAX_REGION_PER_IMAGE_HEIGHT * image.height) regions.push(region);
   }
   return fitDistinctPoses(image, regions);
 }

@@ -1,13 +1,13 @@
 // Finds the widest stride in a person's poses.
 import { clamp, type Size } from "@kilosnap/core/math";
 import { getCropRectangle } from "../../render/framing";
-import { listJoints, type Pose } from "../models/pose-landmarker";
+import { type BodySide, listJoints, type Pose } from "../models/pose-landmarker";
 import { getBounds, getFrameArea, getHipCenter, getStature, isJointVisible, measureDistance } from "./body";
 import { selectBest } from "./select-best";
 import type { PoseSample } from "./track";
 
 /** The body reaches this far past its joints, in statures. */
-const BODY_MARGIN = 0.05;
+const BODY_MARGIN = 0.06;
 
 /** The share of the body's width and height that the reel can show. */
 function measureShownFraction(pose: Pose, frame: Size): number {
@@ -21,11 +21,15 @@ function measureShownFraction(pose: Pose, frame: Size): number {
   return getFraction(x, width, frame.width, crop.width) * getFraction(y, height, frame.height, crop.height);
 }
 
-/** In pixels, so that the nearer of two people wins. A stride that the reel would cut off counts for less. */
+/**
+ * In pixels, so that the nearer of two people wins. The shoulders' width is subtracted, since feet planted apart
+ * facing the camera are not a stride. A stride that the reel would cut off counts for less.
+ */
 function scoreStride(pose: Pose, frame: Size): number {
-  const { left, right } = pose;
-  const spread = measureDistance(left.ankle, right.ankle) + measureDistance(left.knee, right.knee);
-  return spread * measureShownFraction(pose, frame) ** 2;
+  const measureSpread = (jointName: keyof BodySide) =>
+    measureDistance(pose.left[jointName], pose.right[jointName]);
+  const spread = measureSpread("ankle") + measureSpread("knee") - measureSpread("shoulder");
+  return Math.max(1, spread) * measureShownFraction(pose, frame) ** 3;
 }
 
 /** Only a pose with its head and both feet in view qualifies. */

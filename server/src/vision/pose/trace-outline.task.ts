@@ -12,7 +12,7 @@ export type Ring = Point[];
 const REFINEMENT_RADIUS_PER_SIDE = 0.03;
 const SMOOTHING_RADIUS_PER_SIDE = 0.007;
 /** A ring has about one point per pixel of its length; shorter ones are specks. */
-const MIN_RING_LENGTH_PER_SIDE = 0.15;
+const MIN_RING_LENGTH_PER_SIDE = 0.2;
 
 /** Bilinear resampling of the region's mask to the image's pixels. */
 function projectMask(maskLogits: Float32Array, region: Region, { width, height }: RgbImage): Float32Array {

@@ -30,9 +30,10 @@ async function analyseFrames<Result>(
   analyse: (frames: Frame[], sourceScale: number) => Promise<Result[]>,
 ): Promise<Result[]> {
   const size = fitSize(source, ANALYSIS_MAX_SIDE);
+  const fastDecode = size.width <= source.width / 2;
   async function* readBatches(): AsyncGenerator<Frame[]> {
     const batch: Frame[] = [];
-    for await (const frame of readFrames(source, { ...options, size, pixelFormat: "rgb24" })) {
+    for await (const frame of readFrames(source, { ...options, size, pixelFormat: "rgb24", fastDecode })) {
       if (batch.push(frame) === batchSize) yield batch.splice(0);
     }
     if (batch.length > 0) yield batch;

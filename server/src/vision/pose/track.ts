@@ -12,7 +12,7 @@ export interface PoseSample {
 /** In ascending time. */
 export type PoseTrack = readonly PoseSample[];
 
-const MAX_GAP_MS = 700;
+const MAX_GAP_MS = 1100;
 /** In statures per second; about 8 m/s. */
 const MAX_SPEED = 4.5;
 const MAX_VERTICAL_STEP = 0.7;
