@@ -9,7 +9,13 @@ import {
 } from "../../store/jobs.store";
 import type { ReelProject } from "../../store/project.types";
 import { getReelProject } from "../../store/projects.store";
+import type { Adapters } from "../adapters/adapters.types";
 import { saveProject } from "../project.service";
+
+export type JobAdapters = Pick<
+  Adapters,
+  "backend" | "files" | "library" | "notifier" | "system" | "videoProcessor"
+>;
 
 export interface JobAttempt {
   projectId: string;

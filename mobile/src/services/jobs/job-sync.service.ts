@@ -1,13 +1,10 @@
 // Advances a job as far as it can go now. Each step starts from the stored job and the server's status,
 // so the same code serves a first run, a poll, a retry, a restart and the background task.
 import { isFinalState, type JobStatus } from "@kilosnap/core/api/jobs";
-import { isJobActive, jobStore, updateJobProgress, type JobFailure } from "../../store/jobs.store";
+import { isJobActive, jobStore, updateJobProgress } from "../../store/jobs.store";
 import { getSignedInAccount } from "../../store/auth.store";
-import type { Adapters } from "../adapters/adapters.types";
-import { requireSignIn } from "../auth/sign-in-gate.service";
-import { ClipError } from "../clips/clip-error";
 import { ensureClipCopies } from "../clips/clip.service";
-import { BackendError, hasErrorCode } from "../http/backend-error";
+import { hasErrorCode } from "../http/backend-error";
 import {
   abortAttempt,
   enterStage,
@@ -15,36 +12,16 @@ import {
   getAttemptJob,
   isAborted,
   reportProgress,
-  saveProjectStatus,
   updateJob,
+  type JobAdapters,
   type JobAttempt,
 } from "./job-attempt";
+import { failEndedJob, handleStepError } from "./job-failure.service";
 import { announceOutcome } from "./job-notification.service";
 import { downloadResult } from "./job-result.service";
 import { uploadMissingClips } from "./job-upload.service";
 
-export type JobAdapters = Pick<
-  Adapters,
-  "backend" | "files" | "library" | "notifier" | "system" | "videoProcessor"
->;
-
 const POLLING = { fastIntervalMs: 3000, fastDurationMs: 60_000, slowIntervalMs: 10_000 };
-
-async function failJob(adapters: JobAdapters, attempt: JobAttempt, failure: JobFailure): Promise<void> {
-  if (isAborted(attempt)) return;
-  const writes = [
-    announceOutcome(adapters, attempt, "failed"),
-    updateJob(attempt, { stage: { name: "failed", failure } }),
-    saveProjectStatus(attempt.projectId, "failed"),
-  ];
-  abortAttempt(attempt.projectId);
-  await Promise.all(writes);
-}
-
-/** The server has deleted the inputs of a job that ended, so Retry must create a new one. */
-async function failEndedJob(adapters: JobAdapters, attempt: JobAttempt, failure: JobFailure): Promise<void> {
-  await Promise.all([updateJob(attempt, { remoteId: undefined }), failJob(adapters, attempt, failure)]);
-}
 
 async function createRemoteJob(adapters: JobAdapters, attempt: JobAttempt): Promise<string> {
   await ensureClipCopies(adapters, attempt.projectId, {
@@ -151,28 +128,6 @@ async function advanceJob(adapters: JobAdapters, attempt: JobAttempt): Promise<v
   }
 }
 
-async function handleError(
-  adapters: JobAdapters,
-  attempt: JobAttempt,
-  error: unknown,
-  wasInBackground: boolean,
-): Promise<void> {
-  const job = jobStore.getRecord(attempt.projectId);
-  if (isAborted(attempt) || job === undefined || !isJobActive(job)) return;
-  console.warn(error);
-
-  // The job monitor resumes the job after sign-in.
-  if (hasErrorCode(error, "unauthorized")) return void requireSignIn();
-  if (hasErrorCode(error, "not_found")) return failEndedJob(adapters, attempt, { code: "result_deleted" });
-  // The system takes encoders and sockets away from a background app. The step is repeated on return.
-  const isInterruptible = error instanceof ClipError || hasErrorCode(error, "network", "timeout");
-  if (wasInBackground && isInterruptible) return;
-
-  if (error instanceof ClipError)
-    return failJob(adapters, attempt, { code: error.code, clipId: error.clipId });
-  return failJob(adapters, attempt, { code: error instanceof BackendError ? error.code : "device_error" });
-}
-
 function schedulePoll(adapters: JobAdapters, attempt: JobAttempt): void {
   const job = jobStore.getRecord(attempt.projectId);
   if (isAborted(attempt) || job === undefined || !isJobActive(job)) return;
@@ -200,7 +155,7 @@ export function syncJob(adapters: JobAdapters, projectId: string): Promise<void>
     clearTimeout(attempt.pollTimer);
 
     await advanceJob(adapters, attempt)
-      .catch((error: unknown) => handleError(adapters, attempt, error, wasInBackground))
+      .catch((error: unknown) => handleStepError(adapters, attempt, error, wasInBackground))
       .catch(console.warn);
     unsubscribe();
     schedulePoll(adapters, attempt);

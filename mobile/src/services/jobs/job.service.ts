@@ -4,10 +4,10 @@ import { jobStore, type Job } from "../../store/jobs.store";
 import { getReelProject } from "../../store/projects.store";
 import type { Backend } from "../adapters/backend.types";
 import { UserFacingError } from "../errors";
-import { abortAttempt, saveProjectStatus } from "./job-attempt";
+import { abortAttempt, saveProjectStatus, type JobAdapters } from "./job-attempt";
 import { cancelJobNotification } from "./job-notification.service";
 import { createJobRequest } from "./job-request.mapper";
-import { syncJob, type JobAdapters } from "./job-sync.service";
+import { syncJob } from "./job-sync.service";
 
 /** Never rejects: without a connection, the server's own expiry deletes the job's files. */
 async function deleteRemoteJob(backend: Backend, job: Job | undefined): Promise<void> {

@@ -1,41 +1,29 @@
 // Job status while the job is running.
 import { REEL_FORMAT } from "@kilosnap/core/reels/limits";
 import { TEMPLATES } from "@kilosnap/core/reels/templates";
-import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { RunnerArtwork } from "../../../components/Artwork";
 import { Button } from "../../../components/Button";
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { Screen } from "../../../components/Screen";
 import { useCancelJob } from "../../../hooks/jobs/useCancelJob";
-import { useAdapters } from "../../../hooks/useAdapters";
-import { getProjectFilePath } from "../../../services/project.service";
 import { useJobProgress, type ActiveStageName } from "../../../store/jobs.store";
 import type { ReelProject } from "../../../store/project.types";
 import { radii } from "../../../theme/tokens";
 import { JobNotice } from "./JobNotice";
 import { JobSteps } from "./JobSteps";
+import { ReelThumbnail } from "./ReelThumbnail";
 
 /** The window height that the header, steps, notice and footer need; the poster takes the rest. */
 const CONTROLS_HEIGHT = 480;
 const MIN_POSTER_HEIGHT = 140;
 
 function Poster({ project }: { project: ReelProject }) {
-  const { files } = useAdapters();
   const height = Math.max(MIN_POSTER_HEIGHT, useWindowDimensions().height - CONTROLS_HEIGHT);
   return (
     <View style={styles.posterArea}>
       <View style={[styles.poster, { height }]}>
-        {project.thumbnailFileName === undefined ? (
-          <RunnerArtwork landscape="sunrise" />
-        ) : (
-          <Image
-            alt=""
-            source={files.getUri(getProjectFilePath(project.id, project.thumbnailFileName))}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
+        <ReelThumbnail project={project} />
       </View>
     </View>
   );
