@@ -65,7 +65,10 @@ function isSecondRun(distance: Candidate, selected: Combination, page: PageAnaly
   const isProminent = getHeightRatio(distance, selected.distance) >= MIN_RIVAL_HEIGHT_RATIO;
   const isRoundPart = Number.isInteger(distance.value) && distance.value < selected.distance.value;
   const isLapOrRecord =
-    isRoundPart && (distance.value === 1 || distance.figure.shape === "integer" || !isProminent);
+    isRoundPart &&
+    (distance.value === 1 ||
+      distance.figure.shape === "integer" ||
+      (!isProminent && distance.figure.role !== "distance"));
   if (!isUnused(distance) || isLapOrRecord) return false;
 
   const isVerifiedSeparately = page.combinations.some(

@@ -73,6 +73,7 @@ export function findLabelRole(text: string): LabelRole | undefined {
 export const PERIOD_PATTERN = joinPatterns(
   /week(?!end|day| ?\d)|month|\byear|all.?time|^all$|lifetime|totals|statisti|woche|monat|\bjahr|semaine|\bmois\b/,
   /semana|\bmes\b|settiman|\bmese\b|maand|tydzien|tygod|miesiac|vecka|hafta|minggu ini|bulan|недел|месяц/,
+  /tyden|mesic|\bheten\b|\bheti\b|honap|viikko|\bu[gk]en?\b|maned|manad|saptaman|\btuan\b|สัปดาห์|εβδομ/,
   /[今本先上][週周月年]|[週月年]間|累[计計][距里跑]|^[週周月年주월년]$|이번 ?[주달]|[주월연]간|누적|^(전체|すべて)$|^20\d\d ?[年년] ?\d+ ?[月월]$/,
 );
 
