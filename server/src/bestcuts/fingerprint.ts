@@ -1,4 +1,5 @@
 // Decides whether two photos show the same thing, regardless of blur, exposure and a small camera shift.
+import type { Point } from "@kilosnap/core/math";
 import { CELL_COUNT, GRID_SIDE, type PhotoStatistics } from "./photo-statistics";
 
 export interface Fingerprint extends Pick<PhotoStatistics, "channels"> {
@@ -13,6 +14,12 @@ const VARIANCE_FLOOR = 1;
 const MIN_CORRELATION = 0.63;
 const MAX_COLOUR_DISTANCE = 0.06;
 const CLIPPED_LEVEL = 245;
+
+const SHIFT_OFFSETS = Array.from({ length: 2 * MAX_SHIFT_CELLS + 1 }, (_, index) => index - MAX_SHIFT_CELLS);
+/** Smallest first, since most bursts match at once. */
+const SHIFTS = SHIFT_OFFSETS.flatMap((y) => SHIFT_OFFSETS.map((x) => ({ x, y }))).toSorted(
+  (first, second) => Math.hypot(first.x, first.y) - Math.hypot(second.x, second.y),
+);
 
 function getMean(values: Float32Array): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
@@ -30,26 +37,32 @@ export function createFingerprint({ channels }: PhotoStatistics): Fingerprint {
   return { layout, channels };
 }
 
-/** Pearson correlation of the cells that overlap when `second` is moved by the shift. */
-function correlateLayouts(first: Float32Array, second: Float32Array, shiftX: number, shiftY: number): number {
-  const sums = { count: 0, first: 0, second: 0, firstSquared: 0, secondSquared: 0, product: 0 };
-  for (let row = Math.max(0, shiftY); row < GRID_SIDE + Math.min(0, shiftY); row++) {
-    for (let column = Math.max(0, shiftX); column < GRID_SIDE + Math.min(0, shiftX); column++) {
-      const firstValue = first[row * GRID_SIDE + column] ?? 0;
-      const secondValue = second[(row - shiftY) * GRID_SIDE + column - shiftX] ?? 0;
-      sums.count++;
-      sums.first += firstValue;
-      sums.second += secondValue;
-      sums.firstSquared += firstValue * firstValue;
-      sums.secondSquared += secondValue * secondValue;
-      sums.product += firstValue * secondValue;
+function getCovariance(sumOfProducts: number, productOfSums: number, count: number): number {
+  return (sumOfProducts - productOfSums / count) / count + VARIANCE_FLOOR;
+}
+
+/** Pearson correlation of the cells that overlap when `second` is moved by `shift`. */
+function correlateLayouts(first: Float32Array, second: Float32Array, shift: Point): number {
+  const rowLength = GRID_SIDE - Math.abs(shift.x);
+  const rowCount = GRID_SIDE - Math.abs(shift.y);
+  const indexShift = shift.y * GRID_SIDE + shift.x;
+  let [firstSum, secondSum, firstSquares, secondSquares, products] = [0, 0, 0, 0, 0];
+  for (let row = 0; row < rowCount; row++) {
+    const rowStart = (row + Math.max(0, shift.y)) * GRID_SIDE + Math.max(0, shift.x);
+    for (let index = rowStart; index < rowStart + rowLength; index++) {
+      const firstValue = first[index] ?? 0;
+      const secondValue = second[index - indexShift] ?? 0;
+      firstSum += firstValue;
+      secondSum += secondValue;
+      firstSquares += firstValue * firstValue;
+      secondSquares += secondValue * secondValue;
+      products += firstValue * secondValue;
     }
   }
-  const getCovariance = (productSum: number, leftSum: number, rightSum: number) =>
-    (productSum - (leftSum * rightSum) / sums.count) / sums.count + VARIANCE_FLOOR;
-  const firstVariance = getCovariance(sums.firstSquared, sums.first, sums.first);
-  const secondVariance = getCovariance(sums.secondSquared, sums.second, sums.second);
-  return getCovariance(sums.product, sums.first, sums.second) / Math.sqrt(firstVariance * secondVariance);
+  const count = rowLength * rowCount;
+  const firstVariance = getCovariance(firstSquares, firstSum * firstSum, count);
+  const secondVariance = getCovariance(secondSquares, secondSum * secondSum, count);
+  return getCovariance(products, firstSum * secondSum, count) / Math.sqrt(firstVariance * secondVariance);
 }
 
 /** The distance between the photos' shares of red, green and blue. Clipped cells have lost their hue. */
@@ -71,19 +84,14 @@ function measureColourDistance(first: Fingerprint, second: Fingerprint): number 
   return Math.hypot(...listShares(first).map((share, index) => share - (secondShares[index] ?? 0)));
 }
 
-/** From 0 to 1. */
+/** The highest correlation of the layouts over all shifts. */
 export function measureSimilarity(first: Fingerprint, second: Fingerprint): number {
-  if (measureColourDistance(first, second) > MAX_COLOUR_DISTANCE) return 0;
-
-  let correlation = 0;
-  for (let shiftY = -MAX_SHIFT_CELLS; shiftY <= MAX_SHIFT_CELLS; shiftY++) {
-    for (let shiftX = -MAX_SHIFT_CELLS; shiftX <= MAX_SHIFT_CELLS; shiftX++) {
-      correlation = Math.max(correlation, correlateLayouts(first.layout, second.layout, shiftX, shiftY));
-    }
-  }
-  return correlation;
+  return Math.max(...SHIFTS.map((shift) => correlateLayouts(first.layout, second.layout, shift)));
 }
 
 export function hasSimilarContent(first: Fingerprint, second: Fingerprint): boolean {
-  return measureSimilarity(first, second) >= MIN_CORRELATION;
+  return (
+    SHIFTS.some((shift) => correlateLayouts(first.layout, second.layout, shift) >= MIN_CORRELATION) &&
+    measureColourDistance(first, second) <= MAX_COLOUR_DISTANCE
+  );
 }

@@ -4,7 +4,7 @@ import { hasSimilarContent } from "./fingerprint";
 
 const MAX_GAP_MS = 3000;
 /** Bounds the comparisons when many different photos carry one timestamp. A burst chains regardless. */
-const MAX_COMPARED_PREDECESSORS = 16;
+const MAX_COMPARED_PREDECESSORS = 12;
 
 export function groupPhotos(photos: readonly AnalysedPhoto[]): AnalysedPhoto[][] {
   const sortedPhotos = photos.toSorted((first, second) => first.takenAtMs - second.takenAtMs);

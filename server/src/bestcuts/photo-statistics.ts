@@ -6,11 +6,11 @@ export const GRID_SIDE = 24;
 export const CELL_COUNT = GRID_SIDE * GRID_SIDE;
 
 const COARSE_DISTANCE = 4;
-/** One pixel in seven is sampled, on a slanted lattice that crosses every row and column. */
-const SAMPLE_STEP = 7;
-const SAMPLE_SHIFT_PER_ROW = 3;
+/** One pixel in thirteen is sampled, on a slanted lattice that crosses every row and column. */
+const SAMPLE_STEP = 13;
+const SAMPLE_SHIFT_PER_ROW = 5;
 
-/** Per cell, the mean squared difference in luma between pixels 1 apart and `COARSE_DISTANCE` apart. */
+/** Per cell, the mean squared difference in green between pixels 1 apart and `COARSE_DISTANCE` apart. */
 export interface GradientEnergy {
   fine: Float32Array;
   coarse: Float32Array;
@@ -25,11 +25,12 @@ export interface PhotoStatistics {
   histogram: Float32Array;
 }
 
-function readLuma(data: Uint8Array, offset: number): number {
-  return ((data[offset] ?? 0) + 2 * (data[offset + 1] ?? 0) + (data[offset + 2] ?? 0)) >> 2;
+function squareValue(value: number): number {
+  return value * value;
 }
 
 function measureCell({ data, width, height }: RgbImage, cellIndex: number, lumaCounts: Uint32Array) {
+  const rowStride = width * 3;
   const column = cellIndex % GRID_SIDE;
   const row = Math.floor(cellIndex / GRID_SIDE);
   const left = Math.floor((column * (width - COARSE_DISTANCE)) / GRID_SIDE);
@@ -37,27 +38,26 @@ function measureCell({ data, width, height }: RgbImage, cellIndex: number, lumaC
   const top = Math.floor((row * (height - COARSE_DISTANCE)) / GRID_SIDE);
   const bottom = Math.floor(((row + 1) * (height - COARSE_DISTANCE)) / GRID_SIDE);
 
-  const sums = { count: 0, red: 0, green: 0, blue: 0, fineX: 0, coarseX: 0, fineY: 0, coarseY: 0 };
+  let [count, red, green, blue, fineX, coarseX, fineY, coarseY] = [0, 0, 0, 0, 0, 0, 0, 0];
   for (let y = top; y < bottom; y++) {
     for (let x = left + ((y * SAMPLE_SHIFT_PER_ROW) % SAMPLE_STEP); x < right; x += SAMPLE_STEP) {
       const offset = (y * width + x) * 3;
-      const luma = readLuma(data, offset);
-      const fineX = readLuma(data, offset + 3) - luma;
-      const coarseX = readLuma(data, offset + COARSE_DISTANCE * 3) - luma;
-      const fineY = readLuma(data, offset + width * 3) - luma;
-      const coarseY = readLuma(data, offset + COARSE_DISTANCE * width * 3) - luma;
+      const pixelRed = data[offset] ?? 0;
+      const pixelGreen = data[offset + 1] ?? 0;
+      const pixelBlue = data[offset + 2] ?? 0;
+      const luma = (pixelRed + 2 * pixelGreen + pixelBlue) >> 2;
       lumaCounts[luma] = (lumaCounts[luma] ?? 0) + 1;
-      sums.count++;
-      sums.red += data[offset] ?? 0;
-      sums.green += data[offset + 1] ?? 0;
-      sums.blue += data[offset + 2] ?? 0;
-      sums.fineX += fineX * fineX;
-      sums.coarseX += coarseX * coarseX;
-      sums.fineY += fineY * fineY;
-      sums.coarseY += coarseY * coarseY;
+      count++;
+      red += pixelRed;
+      green += pixelGreen;
+      blue += pixelBlue;
+      fineX += squareValue((data[offset + 1 + 3] ?? 0) - pixelGreen);
+      coarseX += squareValue((data[offset + 1 + 3 * COARSE_DISTANCE] ?? 0) - pixelGreen);
+      fineY += squareValue((data[offset + 1 + rowStride] ?? 0) - pixelGreen);
+      coarseY += squareValue((data[offset + 1 + rowStride * COARSE_DISTANCE] ?? 0) - pixelGreen);
     }
   }
-  return sums;
+  return { count, red, green, blue, fineX, coarseX, fineY, coarseY };
 }
 
 export function measurePhoto(image: RgbImage): PhotoStatistics {

@@ -10,7 +10,7 @@ import type { ClipContext, ClipPlanner } from "./template";
 /** A passing runner is wholly inside an upright frame for about 0.4 s, and inside a wide one for about 1 s. */
 const SEARCH_FRAMES_PER_SECOND = { upright: 4, wide: 2 };
 /** The sparse samples miss the peaks, so the steps before and after the best one are compared too. */
-const STRIDE_REFINEMENT = { marginMs: 465, variant: "lite" } as const;
+const STRIDE_REFINEMENT = { marginMs: 535, variant: "lite" } as const;
 const BACKGROUND_GRADE = { brightness: 0.5, saturation: 0.15 };
 
 async function findStrideMoment(context: ClipContext): Promise<Moment> {

@@ -8,6 +8,7 @@ import type { PoseSample } from "./track";
 
 /** The body reaches this far past its joints, in statures. */
 const BODY_MARGIN = 0.06;
+const SIDE_ON_SHOULDER_WIDTH = 0.1;
 
 /** The share of the body's width and height that the reel can show. */
 function measureShownFraction(pose: Pose, frame: Size): number {
@@ -22,13 +23,14 @@ function measureShownFraction(pose: Pose, frame: Size): number {
 }
 
 /**
- * In pixels, so that the nearer of two people wins. The shoulders' width is subtracted, since feet planted apart
- * facing the camera are not a stride. A stride that the reel would cut off counts for less.
+ * In pixels, so that the nearer of two people wins. Feet planted apart facing the camera are not a stride, and a
+ * stride that the reel would cut off counts for less.
  */
 function scoreStride(pose: Pose, frame: Size): number {
   const measureSpread = (jointName: keyof BodySide) =>
     measureDistance(pose.left[jointName], pose.right[jointName]);
-  const spread = measureSpread("ankle") + measureSpread("knee") - measureSpread("shoulder");
+  const frontalWidth = Math.max(0, measureSpread("shoulder") - SIDE_ON_SHOULDER_WIDTH * getStature(pose));
+  const spread = measureSpread("ankle") + measureSpread("knee") - 2 * frontalWidth;
   return Math.max(1, spread) * measureShownFraction(pose, frame) ** 3;
 }
 
