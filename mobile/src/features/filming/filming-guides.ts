@@ -20,9 +20,9 @@ export interface FilmingGuide {
 
 export const FILMING_GUIDES: Partial<Record<TemplateId, FilmingGuide>> = {
   kmsplits: {
-    angle: "Selfie or ahead",
-    distance: "Arm’s length",
-    duration: "5–10 s each km",
+    angle: "Eye level",
+    distance: "In hand",
+    duration: "5–10 s",
     steps: [
       {
         illustration: "filmAtMarker",
