@@ -15,7 +15,7 @@ export function LibraryGate({ queries, children }: { queries: UseQueryResult[]; 
       <EmptyState
         icon="image-lock-outline"
         title="Photo access is off"
-        message="Kilosnap needs it to find what you filmed while running."
+        message="Kilosnap needs it to find the photos and clips from your runs."
       >
         <Button
           label={permission.state === "denied" ? "Open Settings" : "Allow access"}
