@@ -1,8 +1,9 @@
 // Boots the production entry. Only packages that cannot load without their native code are replaced.
 import { afterAll, beforeAll, expect, jest, test } from "@jest/globals";
-import { render, screen } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
+import { notifyManager } from "@tanstack/react-query";
 import { defineTask } from "expo-task-manager";
-import { AppRegistry } from "react-native";
+import { AppRegistry, NativeModules } from "react-native";
 import { queryClient } from "../../src/query/queryClient";
 
 jest.mock(
@@ -26,6 +27,10 @@ jest.mock("react-native-compressor", () => ({}));
 const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
 
 beforeAll(() => {
+  notifyManager.setNotifyFunction((notify) => act(notify));
+  NativeModules.AppleHealthKit = {
+    isAvailable: (callback: (error: null, isAvailable: boolean) => void) => callback(null, true),
+  };
   process.env.EXPO_PUBLIC_API_URL = "https://api.example.com";
   jest.requireActual("../../index");
 });

@@ -27,7 +27,10 @@ export function useReelPlayer(uri: string, isMuted: boolean) {
   const shouldPlay = (hasFirstFrame || status === "readyToPlay") && isFocused && isForeground && !isPaused;
 
   useEffect(() => setMuted(player, isMuted), [player, isMuted]);
-  useEffect(() => (shouldPlay ? player.play() : player.pause()), [player, shouldPlay]);
+  useEffect(() => {
+    if (shouldPlay) player.play();
+    else player.pause();
+  }, [player, shouldPlay]);
 
   return {
     player,

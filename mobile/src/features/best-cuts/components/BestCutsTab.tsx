@@ -2,8 +2,7 @@
 import { getMediaWindow } from "@kilosnap/core/runs/media-window";
 import type { Run } from "@kilosnap/core/runs/run";
 import { Button } from "../../../components/Button";
-import { EmptyState, ErrorState } from "../../../components/EmptyState";
-import { LoadingState } from "../../../components/LoadingState";
+import { EmptyState } from "../../../components/EmptyState";
 import { OnlineButton } from "../../../components/OnlineButton";
 import { ProgressBar } from "../../../components/ProgressBar";
 import { useBestCuts } from "../../../hooks/best-cuts/useBestCuts";
@@ -11,6 +10,7 @@ import { useAllAssets } from "../../../hooks/library/useLibraryAssets";
 import { usePermission } from "../../../hooks/usePermission";
 import type { MediaAsset } from "../../../services/adapters/library.types";
 import { describeError } from "../../../services/errors";
+import { LibraryGate } from "../../reels/components/LibraryGate";
 import { SuggestionGrid } from "./SuggestionGrid";
 
 const UPLOAD_EXPLANATION =
@@ -36,72 +36,55 @@ export function BestCutsTab({ run, onPick, onChooseManually }: BestCutsTabProps)
     </EmptyState>
   );
 
-  if (!isSignedIn) return renderPrompt("Sign in for best cuts", "Sign in");
-  if (permission.state !== undefined && !permission.isAllowed) {
-    return (
-      <EmptyState
-        icon="image-lock-outline"
-        title="Photo access is off"
-        message="Best cuts needs it to look through the photos from your run."
-      >
-        <Button
-          label={permission.state === "denied" ? "Open Settings" : "Allow access"}
-          onPress={permission.changePermission}
+  function renderSuggestions() {
+    if (photos.length === 0 || suggestions.data?.length === 0) {
+      return (
+        <EmptyState
+          icon="image-search-outline"
+          title="Nothing to suggest"
+          message="Best cuts picks from photos taken on this run, or up to 2 hours after it."
+        >
+          {manualButton}
+        </EmptyState>
+      );
+    }
+    if (suggestions.data) {
+      return (
+        <SuggestionGrid
+          suggestions={suggestions.data}
+          photoCount={photos.length}
+          onPick={onPick}
+          onChooseManually={onChooseManually}
         />
-        {manualButton}
-      </EmptyState>
-    );
+      );
+    }
+    if (suggestions.isFetching) {
+      return (
+        <EmptyState
+          icon="creation"
+          title="Finding your best cuts"
+          message="Comparing focus, light and framing…"
+        >
+          <ProgressBar label="Finding your best cuts" fraction={progress} />
+          <Button variant="plain" label="Choose one myself" onPress={onChooseManually} />
+        </EmptyState>
+      );
+    }
+    if (suggestions.isError) {
+      return (
+        <EmptyState
+          icon="alert-circle-outline"
+          title="Best cuts didn’t finish"
+          message={describeError(suggestions.error)}
+        >
+          <OnlineButton label="Retry" icon="refresh" onPress={suggestions.refetch} />
+          {manualButton}
+        </EmptyState>
+      );
+    }
+    return renderPrompt("Find your best cuts", "Find best cuts");
   }
-  if (photosQuery.isPending) return <LoadingState message="Looking through your library…" />;
-  if (photosQuery.isError) {
-    return (
-      <ErrorState title="Your library didn’t load" error={photosQuery.error} onRetry={photosQuery.refetch} />
-    );
-  }
-  if (photos.length === 0 || suggestions.data?.length === 0) {
-    return (
-      <EmptyState
-        icon="image-search-outline"
-        title="Nothing to suggest"
-        message="Best cuts picks from photos taken on this run, or up to 2 hours after it."
-      >
-        {manualButton}
-      </EmptyState>
-    );
-  }
-  if (suggestions.data) {
-    return (
-      <SuggestionGrid
-        suggestions={suggestions.data}
-        photoCount={photos.length}
-        onPick={onPick}
-        onChooseManually={onChooseManually}
-      />
-    );
-  }
-  if (suggestions.isFetching) {
-    return (
-      <EmptyState
-        icon="creation"
-        title="Finding your best cuts"
-        message="Comparing focus, light and framing…"
-      >
-        <ProgressBar label="Finding your best cuts" fraction={progress} />
-        <Button variant="plain" label="Choose one myself" onPress={onChooseManually} />
-      </EmptyState>
-    );
-  }
-  if (suggestions.isError) {
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        title="Best cuts didn’t finish"
-        message={describeError(suggestions.error)}
-      >
-        <OnlineButton label="Retry" icon="refresh" onPress={suggestions.refetch} />
-        {manualButton}
-      </EmptyState>
-    );
-  }
-  return renderPrompt("Find your best cuts", "Find best cuts");
+
+  if (!isSignedIn) return renderPrompt("Sign in for best cuts", "Sign in");
+  return <LibraryGate queries={[photosQuery]}>{renderSuggestions()}</LibraryGate>;
 }
