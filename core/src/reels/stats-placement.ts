@@ -8,20 +8,16 @@ export const REEL_SAFE_ZONE: Rectangle = { x: 66, y: 270, width: 948, height: 97
 /** The overlay enters from this far below its rectangle. */
 export const STATS_RISE_PIXELS = 40;
 
-/** Output pixels per scene unit: a little smaller than on a photo, where the runner can move it aside. */
-const STATS_SCALE = 2.6;
+/** Large enough to read on a phone, and small enough to leave most of the picture. */
+const MAX_STATS_SIZE: Size = { width: 800, height: 540 };
 
 /**
- * The overlay scene's rectangle in output pixels: centred at the top of the safe zone, shrunk to fit it.
+ * The overlay scene's rectangle in output pixels: centred at the top of the safe zone.
  * It moves to the bottom of the safe zone when that uncovers a face at `faceY`.
  */
 export function getStatsRectangle(sceneSize: Size, faceY = Infinity): Rectangle {
   const availableHeight = REEL_SAFE_ZONE.height - STATS_RISE_PIXELS;
-  const scale = Math.min(
-    STATS_SCALE,
-    REEL_SAFE_ZONE.width / sceneSize.width,
-    availableHeight / sceneSize.height,
-  );
+  const scale = Math.min(MAX_STATS_SIZE.width / sceneSize.width, MAX_STATS_SIZE.height / sceneSize.height);
   const width = sceneSize.width * scale;
   const height = sceneSize.height * scale;
   const lowestY = Math.floor(REEL_SAFE_ZONE.y + availableHeight - height);

@@ -4,29 +4,25 @@ import { ADTS, BufferSource, EncodedPacketSink, Input } from "mediabunny";
 import { PCM_ARGUMENTS, SAMPLE_RATE, SAMPLES_PER_FRAME } from "./audio";
 import { getPipeUrl, runFfmpeg } from "./ffmpeg";
 
+const AAC_ARGUMENTS = ["-c:a", "aac", "-aac_coder", "fast", "-b:a", "128k", "-f", "adts"];
 const SAMPLES_PER_PACKET = 1024;
 const PRIMING_PACKET_COUNT = 1;
 
+/** Starts ffmpeg while `samples` is pending: loading its libraries takes longer than encoding a scene's sound. */
 export async function encodeAac(
-  samples: Float32Array,
+  samples: Promise<Float32Array>,
   outputPath: string,
   signal: AbortSignal,
 ): Promise<void> {
-  const outputArguments = [
-    "-c:a",
-    "aac",
-    "-aac_coder",
-    "fast",
-    "-b:a",
-    "128k",
-    "-f",
-    "adts",
-    `file:${outputPath}`,
-  ];
-  const bytes = new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength);
+  async function* readSamples() {
+    const { buffer, byteOffset, byteLength } = await samples;
+    yield new Uint8Array(buffer, byteOffset, byteLength);
+  }
+  const outputArguments = [...AAC_ARGUMENTS, `file:${outputPath}`];
   await runFfmpeg([...PCM_ARGUMENTS, "-i", getPipeUrl(0), ...outputArguments], {
     signal,
-    pipeInputs: [[bytes]],
+    pipeInputs: [readSamples()],
+    inputReady: samples,
   });
 }
 

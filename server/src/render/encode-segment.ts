@@ -11,11 +11,18 @@ import { appendLayerFilters, buildRawInputArguments, drawLayerFrames, getCanvasS
 import type { MediaSource } from "./probe";
 import type { Segment } from "./segments";
 
-// `mbtree` recovers most of the size that `superfast` loses; its lookahead would be the bottleneck on one thread.
-// `stitchable` gives every segment the same parameter sets, so that they join without re-encoding.
+const X264_PARAMETERS = [
+  // Gives every segment the same parameter sets, so that they join without re-encoding.
+  "stitchable=1",
+  // Recovers most of the size that `superfast` loses. On one thread the lookahead would be the bottleneck.
+  "mbtree=1:rc-lookahead=10:lookahead-threads=2",
+  // A segment holds no fade and no cut to search for.
+  "weightp=0:weightb=0:scenecut=0",
+].join(":");
+
 const ENCODER_ARGUMENTS = [
-  ...["-c:v", "libx264", "-preset", "superfast", "-crf", "22"],
-  ...["-x264-params", "stitchable=1:mbtree=1:rc-lookahead=10:lookahead-threads=3"],
+  ...["-c:v", "libx264", "-preset", "superfast", "-crf", "22.5"],
+  ...["-x264-params", X264_PARAMETERS],
   ...["-color_range", "tv", "-colorspace", "bt709", "-color_primaries", "bt709", "-color_trc", "bt709"],
   ...["-chroma_sample_location", "left"],
 ];

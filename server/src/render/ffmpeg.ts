@@ -1,7 +1,6 @@
 // The only module that starts ffmpeg and ffprobe: input whitelists, cancellation, stall timeout, errors.
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { createInterface } from "node:readline";
 import type { Duplex } from "node:stream";
 import { buffer } from "node:stream/consumers";
 import { JobError } from "../jobs/job-error";
@@ -12,6 +11,8 @@ export type PipeInput = Iterable<Uint8Array> | AsyncIterable<Uint8Array>;
 export interface FfmpegOptions {
   signal?: AbortSignal;
   pipeInputs?: readonly PipeInput[];
+  /** For a process that is started ahead of its input: the stall timeout begins when this settles. */
+  inputReady?: Promise<unknown>;
 }
 
 type Program = "ffmpeg" | "ffprobe";
@@ -67,7 +68,7 @@ function createExitError(program: Program, exitCode: number | null, stderr: stri
 async function* streamProgram(
   program: Program,
   programArguments: readonly string[],
-  { signal, pipeInputs = [] }: FfmpegOptions,
+  { signal, pipeInputs = [], inputReady }: FfmpegOptions,
   readOutput: (stdout: Duplex) => AsyncIterable<Buffer> = (stdout) => stdout,
 ): AsyncGenerator<Buffer> {
   signal?.throwIfAborted();
@@ -103,8 +104,10 @@ async function* streamProgram(
     writePipeInput(input, getPipe(FIRST_INPUT_FD + index)).catch(killProgram),
   );
 
-  let stallTimer = startStallTimer();
+  let stallTimer: NodeJS.Timeout | undefined;
   try {
+    await inputReady;
+    stallTimer = startStallTimer();
     for await (const chunk of readOutput(getPipe(STDOUT_FD))) {
       // A slow consumer is not a stall.
       clearTimeout(stallTimer);
@@ -142,10 +145,15 @@ export function streamFfprobe(
 /** Yields the lines of `-progress` reports that show an advance; ffmpeg 7 keeps reporting while stalled. */
 async function* readProgressLines(stdout: Duplex): AsyncGenerator<Buffer> {
   const seenLines = new Set<string>();
-  for await (const line of createInterface({ input: stdout })) {
-    if (!/^(frame|out_time_us)=/.test(line) || seenLines.has(line)) continue;
-    seenLines.add(line);
-    yield Buffer.from(line);
+  let partialLine = "";
+  for await (const chunk of stdout) {
+    const lines = `${partialLine}${chunk}`.split("\n");
+    partialLine = lines.pop() ?? "";
+    for (const line of lines) {
+      if (!/^(frame|out_time_us)=/.test(line) || seenLines.has(line)) continue;
+      seenLines.add(line);
+      yield Buffer.from(line);
+    }
   }
 }
 

@@ -71,19 +71,19 @@ export async function renderScenes(
       splitIntoSegments(source, scene).map((segment) => ({ ...segment, sceneIndex })),
     )
     .map((segment, index) => ({ ...segment, fileName: `${attemptId}-${index}.mp4` }));
-  const segmentSounds = await encodeSegments(source, segments, options);
-
-  const gain = calculateGain(concatenateSamples(segmentSounds));
-  const sceneSounds = scenes.map((scene, sceneIndex) => {
-    const sounds = segmentSounds.filter((_, index) => segments[index]?.sceneIndex === sceneIndex);
-    return buildSceneAudio(scene, applyGain(concatenateSamples(sounds), gain));
-  });
   const audioFile = `${attemptId}.aac`;
-  await encodeAac(
-    concatenateSamples(sceneSounds),
-    path.join(options.workDirectory, audioFile),
-    options.signal,
-  );
+  const samples = encodeSegments(source, segments, options).then((segmentSounds) => {
+    const gain = calculateGain(concatenateSamples(segmentSounds));
+    const sceneSounds = scenes.map((scene, sceneIndex) => {
+      const sounds = segmentSounds.filter((_, index) => segments[index]?.sceneIndex === sceneIndex);
+      return buildSceneAudio(scene, applyGain(concatenateSamples(sounds), gain));
+    });
+    return concatenateSamples(sceneSounds);
+  });
+  const encodes = [samples, encodeAac(samples, path.join(options.workDirectory, audioFile), options.signal)];
+  // Both settle before an error is thrown, so that no process outlives the call.
+  await Promise.allSettled(encodes);
+  await Promise.all(encodes);
 
   return {
     videoFiles: segments.map((segment) => segment.fileName),

@@ -1,16 +1,15 @@
 // The run's stats, animated over a scene: they rise in, count up and then hold.
-import { clamp, type Rectangle } from "@kilosnap/core/math";
+import { clamp } from "@kilosnap/core/math";
 import { buildOverlayScene, resolveStyle } from "@kilosnap/core/overlay/build-scene";
-import { chooseInk } from "@kilosnap/core/overlay/ink";
-import type { Scene, Shape } from "@kilosnap/core/overlay/scene";
-import { REEL_FORMAT } from "@kilosnap/core/reels/limits";
+import { createRectangle, formatPathData } from "@kilosnap/core/overlay/outline";
+import { OVERLAY_COLORS } from "@kilosnap/core/overlay/palette";
+import { type Scene, SCENE_MARGIN, type Shape } from "@kilosnap/core/overlay/scene";
 import { MIN_STATS_SCENE_MS, STATS_HOLD_MS } from "@kilosnap/core/reels/scene-lengths";
 import { getStatsRectangle, STATS_RISE_PIXELS } from "@kilosnap/core/reels/stats-placement";
 import { createCanvas, Path2D, type SKRSContext2D } from "@napi-rs/canvas";
-import { readFrame } from "../render/frames";
-import { getCropRectangle } from "../render/framing";
 import type { SceneLayer, ScenePlan } from "../render/plan";
-import { convertToFrames, countSceneFrames, extendTiming, getSourceTime } from "../render/timing";
+import { convertToFrames, countSceneFrames, extendTiming } from "../render/timing";
+import { chooseContrast } from "./analysis/choose-contrast";
 import type { ClipContext } from "./template";
 
 const COUNT_UP_MS = 1000;
@@ -91,27 +90,13 @@ export function addCountingOverlay(
   return { ...scene, timing, layers: [...scene.layers, layer] };
 }
 
-/** Mean luma of the footage under `area` (output pixels), midway through the hold of the final figures. */
-async function measureLumaUnder(area: Rectangle, scene: ScenePlan, { source, signal }: ClipContext) {
-  const frameIndex = Math.max(0, countSceneFrames(scene.timing) - convertToFrames(STATS_HOLD_MS / 2));
-  const visible = getCropRectangle(source, scene.getCropCenter?.(frameIndex), scene.zoom?.to);
-  const toSource = (outputPixels: number) => Math.ceil((outputPixels * visible.width) / REEL_FORMAT.width);
-  const crop = {
-    x: visible.x + toSource(area.x) - 1,
-    y: visible.y + toSource(area.y) - 1,
-    width: toSource(area.width),
-    height: toSource(area.height),
+function addScrim({ width, height, shapes }: Scene): Scene {
+  const path = formatPathData(createRectangle({ x: 0, y: 0, width, height }, SCENE_MARGIN));
+  return {
+    width,
+    height,
+    shapes: [{ path, color: OVERLAY_COLORS.ink, opacity: 0.6, isShadow: true }, ...shapes],
   };
-  const options = {
-    crop,
-    size: { width: 16, height: 16 },
-    pixelFormat: "gray",
-    fastDecode: true,
-    signal,
-  } as const;
-  const { data } = await readFrame(source, getSourceTime(scene.timing, frameIndex), options);
-  const brightness = scene.getGrade?.(frameIndex).brightness ?? 1;
-  return (brightness * data.reduce((sum, luma) => sum + luma, 0)) / data.length;
 }
 
 /** Returns `scene` with the request's overlay on top, or unchanged when the request has none. */
@@ -119,15 +104,17 @@ export async function addStatsOverlay(scene: ScenePlan, context: ClipContext): P
   const { run, overlay } = context.request;
   if (!run || !overlay) return scene;
 
-  const options = { ...overlay };
-  // The other styles have their own background, so the frame is not decoded for them.
-  if (resolveStyle(run, overlay.style) === "numbers") {
-    const area = getStatsRectangle(buildOverlayScene(run, overlay), scene.faceY);
-    options.ink ??= chooseInk(await measureLumaUnder(area, scene, context));
-  }
-  return addCountingOverlay(scene, (progress) => buildOverlayScene(run, options, progress), {
-    hasEntrance: true,
-  });
+  // The other styles have their own background, so no frame is decoded for them.
+  const choosesInk = overlay.ink === undefined && resolveStyle(run, overlay.style) === "numbers";
+  const area = getStatsRectangle(buildOverlayScene(run, overlay), scene.faceY);
+  const { ink, hasScrim } = choosesInk
+    ? await chooseContrast(area, scene, context)
+    : { ink: overlay.ink, hasScrim: false };
+  const buildScene = (progress: number) => {
+    const overlayScene = buildOverlayScene(run, { ...overlay, ink }, progress);
+    return hasScrim ? addScrim(overlayScene) : overlayScene;
+  };
+  return addCountingOverlay(scene, buildScene, { hasEntrance: true });
 }
 
 /** Adds the stats to the last of a clip's `scenes` when that clip ends the reel. */

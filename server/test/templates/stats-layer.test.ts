@@ -13,12 +13,12 @@ const SCENE: ScenePlan = { timing: { type: "play", startMs: 0, endMs: 100 }, aud
 
 const directory = createTestDirectory();
 
-async function createSkyContext(skyColour: string) {
+async function createSkyContext(skyColour: string, skyFraction = 0.5) {
   const path = await writeClip(directory, {
     durationMs: 100,
     drawFrame(context) {
       context.fillStyle = skyColour;
-      context.fillRect(0, 0, context.canvas.width, context.canvas.height / 2);
+      context.fillRect(0, 0, context.canvas.width, context.canvas.height * skyFraction);
     },
   });
   return createClipContext({ kind: "free", clips: [{ path }] });
@@ -68,3 +68,14 @@ test.each([
     );
   },
 );
+
+test.each([
+  ["partly bright", 0.28, true],
+  ["wholly bright", 0.5, false],
+])("whether numbers on a %s background get a scrim", async (_name, skyFraction, hasScrim) => {
+  const layer = await createLayer({ style: "numbers" }, await createSkyContext("#F0F4FA", skyFraction));
+  const context = createCanvas(200, 200).getContext("2d");
+  layer.drawFrame(context, 60);
+  const [, , , marginAlpha = 0] = context.getImageData(2, 100, 1, 1).data;
+  expect(marginAlpha > 100).toBe(hasScrim);
+});

@@ -19,6 +19,8 @@ const SCAN_SIDE = 384;
 const SCAN_FRAMES_PER_SECOND = 4;
 /** Keyframes suffice when they are about a second apart, as phones write them, or divide the range into five. */
 const KEYFRAME_GAP = { minMs: 1100, maxMs: 3100, rangeFraction: 0.21 };
+/** Above this fraction of the best, sharpness differs by what is in the picture rather than by blur. */
+const FULL_QUALITY_FRACTION = 0.7;
 const MAX_DETECTION_COUNT = 10;
 const MIN_DETECTION_INTERVAL_MS = 900;
 /** In luma levels. Added to contrast and change, so that sensor noise is not rated as detail or movement. */
@@ -124,7 +126,7 @@ export async function scanClip(
   const largestChange = Math.max(0, ...changes) + NOISE_FLOOR;
   return samples.map(({ timeMs, quality }, index) => ({
     timeMs,
-    quality: quality / bestQuality,
+    quality: Math.min(1, quality / (FULL_QUALITY_FRACTION * bestQuality)),
     movement: (changes[index] ?? 0) / largestChange,
     hasRunner: countPeopleNear(timeMs) > 0,
   }));
