@@ -49,7 +49,7 @@ export const planAuraClip: ClipPlanner = async (context) => {
   ): ScenePlan => {
     const sceneFrames = frames.slice(startIndex, endIndex);
     return {
-      timing: { type: "remap", sourceTimesMs: sourceTimesMs.slice(startIndex, endIndex) },
+      timing: { type: "remap", sourceTimesMs: sceneFrames.map((frame) => frame.sourceTimeMs) },
       getCropCenter: (frameIndex) => getEffectFrame(sceneFrames, frameIndex).cropCenter,
       getGrade: (frameIndex) => getGrade(getEffectFrame(sceneFrames, frameIndex)),
       audio: synthesise(sceneFrames.length),

@@ -6,12 +6,14 @@ import { getDistance } from "../../vision/throw/similarity";
 import type { ShoeCutout, TrackedThrow } from "../../vision/throw/tracked-throw";
 import { smoothstep } from "./easing";
 import { planCropCenters } from "./follow-crop";
-import { estimateSpin, findNearestCutout, interpolateShoe, type ShoePlacement } from "./shoe-path";
+import { estimateSpin, findNearestFrame, interpolateShoe, type ShoePlacement } from "./shoe-path";
 import type { Timeline } from "./timeline";
 
 /** Positions and lengths are in output pixels. */
 export interface EffectFrame {
   index: number;
+  /** The tracked frame to show. A 60 fps clip has frames between those, for which there is no cutout. */
+  sourceTimeMs: number;
   cropCenter: Point;
   /** Where the source picture's top-left corner lies; it moves with the crop. */
   pictureOrigin: Point;
@@ -87,6 +89,7 @@ export function buildEffectFrames(
   const { frames, size } = trackedThrow;
   const cropCenters = planCropCenters(trackedThrow, timeline.sourceTimesMs);
   const shoes = timeline.sourceTimesMs.map((timeMs) => ({ ...interpolateShoe(frames, timeMs), timeMs }));
+  const cutoutFrames = frames.flatMap(({ timeMs, cutout }) => (cutout ? [{ timeMs, cutout }] : []));
   const spin = estimateSpin(frames);
   return shoes.map((shoe, index) => {
     const cropCenter = cropCenters[index] ?? FRAME_CENTER;
@@ -95,11 +98,12 @@ export function buildEffectFrames(
       mapToOutput({ x: (x * source.width) / size.width, y: (y * source.height) / size.height }, crop);
     const cutoutScale = (source.width / size.width) * (REEL_FORMAT.width / crop.width);
     const unit = clamp(shoe.length * cutoutScale, MIN_UNIT, MAX_UNIT);
-    const filmed = findNearestCutout(frames, shoe.timeMs);
+    const filmed = findNearestFrame(cutoutFrames, shoe.timeMs);
     const framesSinceIgnition = index - timeline.ignitionIndex;
     const framesSinceCatch = index - timeline.catchIndex;
     return {
       index,
+      sourceTimeMs: findNearestFrame(frames, shoe.timeMs).timeMs,
       cropCenter,
       pictureOrigin: toOutput({ x: 0, y: 0 }),
       center: toOutput(shoe),

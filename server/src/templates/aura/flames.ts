@@ -63,7 +63,7 @@ export function drawFlames(
         const tongue = sampleNoise(noise, TONGUE_FREQUENCY.x * (x + 0.3 * sway), TONGUE_FREQUENCY.y * y);
         heat = level * 0.95 - 0.16 + EROSION * tongue * Math.min(1, 5 * level) * (1.25 - level);
       }
-      const flame = flameOpacity * smoothstep(0.02, 0.2, heat);
+      const flame = flameOpacity * smoothstep(0.02, 0.16, heat) * Math.min(1, 0.65 + 0.5 * heat);
       const haze = Math.min(0.8, bloomGain * glow);
       const shade = Math.min(1, Math.max(0, heat) + 0.3 * haze * (1 - flame) + 0.1 * flame);
       const rampOffset = 4 * Math.floor(shade * (HEAT_LEVEL_COUNT - 1));

@@ -26,7 +26,7 @@ function addShoe(field: FuelField, frame: EffectFrame, distances: Plane): void {
   const { left, top, right, bottom } = getCellRange(
     field,
     center,
-    reach + 0.35 * distances.width * cutoutScale,
+    reach + 0.4 * distances.width * cutoutScale,
   );
   for (let row = top; row < bottom; row++) {
     const offsetY = field.y + (row + 0.5) * field.cellSize - center.y;

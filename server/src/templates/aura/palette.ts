@@ -13,7 +13,7 @@ export const HEAT_LEVEL_COUNT = 256;
 
 const SHADES: Record<AuraColour, { cool: string; hot: string }> = {
   cyan: { cool: "#1463FF", hot: "#BDFBFF" },
-  volt: { cool: "#2FD132", hot: "#F6FFB8" },
+  volt: { cool: "#12B84A", hot: "#F6FFB8" },
   fire: { cool: "#F0240C", hot: "#FFE266" },
   violet: { cool: "#5322F0", hot: "#F2C4FF" },
   pink: { cool: "#D60FB4", hot: "#FFD0E2" },
@@ -25,8 +25,8 @@ export function createPalette(colour: AuraColour): Palette {
   const context = createCanvas(HEAT_LEVEL_COUNT, 1).getContext("2d");
   const gradient = context.createLinearGradient(0, 0, HEAT_LEVEL_COUNT, 0);
   gradient.addColorStop(0, cool);
-  gradient.addColorStop(0.4, base);
-  gradient.addColorStop(0.75, hot);
+  gradient.addColorStop(0.5, base);
+  gradient.addColorStop(0.82, hot);
   gradient.addColorStop(1, "#FFFFFF");
   context.fillStyle = gradient;
   context.fillRect(0, 0, HEAT_LEVEL_COUNT, 1);

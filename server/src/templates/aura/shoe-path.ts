@@ -1,7 +1,7 @@
 // The tracked flight as a continuous path, so that slow motion can place the shoe between source frames.
 import { clamp, lerp, type Point } from "@kilosnap/core/math";
 import { getQuantile } from "../../vision/throw/quantile";
-import type { ShoeCutout, ShoeFrame } from "../../vision/throw/tracked-throw";
+import type { ShoeFrame } from "../../vision/throw/tracked-throw";
 
 export type ShoePlacement = Point & { length: number };
 
@@ -24,15 +24,13 @@ export function interpolateShoe(frames: readonly ShoeFrame[], timeMs: number): S
   return { x, y, length: lerp(start.length, end.length, fraction) };
 }
 
-export function findNearestCutout(
-  frames: readonly ShoeFrame[],
+export function findNearestFrame<Frame extends { timeMs: number }>(
+  frames: readonly Frame[],
   timeMs: number,
-): { timeMs: number; cutout: ShoeCutout } {
-  return frames
-    .flatMap((frame) => (frame.cutout ? [{ timeMs: frame.timeMs, cutout: frame.cutout }] : []))
-    .reduce((nearest, frame) =>
-      Math.abs(frame.timeMs - timeMs) < Math.abs(nearest.timeMs - timeMs) ? frame : nearest,
-    );
+): Frame {
+  return frames.reduce((nearest, frame) =>
+    Math.abs(frame.timeMs - timeMs) < Math.abs(nearest.timeMs - timeMs) ? frame : nearest,
+  );
 }
 
 /** The shoe's typical rotation in the image plane, in radians per millisecond. */

@@ -16,6 +16,9 @@ export interface ShoeSprite {
   distances: Plane;
 }
 
+/** A blur radius as a fraction of the patch's side. It rounds off the ragged matte of a cluttered frame. */
+const OUTLINE_SMOOTHING = 0.02;
+const SHOE_BRIGHTNESS = 1.18;
 // In output pixels.
 const RIM_WIDTH = 7;
 const COVER_MARGIN = 22;
@@ -33,7 +36,7 @@ function measureDistances(matte: Plane): Plane {
   const { data } = distances;
   // Partial coverage seeds a fractional distance, which keeps the outline free of steps.
   matte.data.forEach(
-    (coverage, index) => (data[index] = coverage > 0.1 ? Math.max(0, 2 - 4 * coverage) : width),
+    (coverage, index) => (data[index] = coverage > 0.1 ? Math.max(0, 3.2 - 8 * coverage) : width),
   );
   for (const step of [1, -1]) {
     for (let y = step > 0 ? 1 : height - 2; y >= 0 && y < height; y += step) {
@@ -54,7 +57,7 @@ export function createShoeSprite(
   cutoutScale: number,
   { ramp }: Palette,
 ): ShoeSprite {
-  const outline = blurPlane(matte, Math.max(1, Math.round(patch.width / 100)));
+  const outline = blurPlane(matte, Math.ceil(OUTLINE_SMOOTHING * patch.width));
   const distances = measureDistances(outline);
   const shoePixels = new Uint8ClampedArray(4 * matte.data.length);
   const rimPixels = new Uint8ClampedArray(4 * matte.data.length);
@@ -62,14 +65,15 @@ export function createShoeSprite(
     const rimPosition = ((distances.data[index] ?? 0) * cutoutScale) / RIM_WIDTH;
     if (rimPosition > 2) continue;
     const coverage = outline.data[index] ?? 0;
-    const rampOffset = 4 * Math.floor((HEAT_LEVEL_COUNT - 1) * (1 - 0.2 * rimPosition));
+    const rampOffset = 4 * Math.floor((HEAT_LEVEL_COUNT - 1) * (1 - 0.15 * rimPosition - 0.3 * coverage));
     for (let channel = 0; channel < 3; channel++) {
-      shoePixels[4 * index + channel] = patch.data[3 * index + channel] ?? 0;
+      shoePixels[4 * index + channel] = SHOE_BRIGHTNESS * (patch.data[3 * index + channel] ?? 0);
       rimPixels[4 * index + channel] = ramp[rampOffset + channel] ?? 0;
     }
-    shoePixels[4 * index + 3] = 255 * smoothstep(0.3, 0.7, coverage);
+    shoePixels[4 * index + 3] = 255 * smoothstep(0.15, 0.45, coverage);
+    // The rim fades inwards too, as light that wraps around the shoe's edge.
     rimPixels[4 * index + 3] =
-      255 * (1 - smoothstep(0.6, 1.8, rimPosition)) * (1 - smoothstep(0.4, 0.8, coverage));
+      255 * (1 - smoothstep(0.6, 1.8, rimPosition)) * (1 - smoothstep(0.2, 0.9, coverage));
   }
   return {
     shoe: createCanvasFromPixels(shoePixels, patch),

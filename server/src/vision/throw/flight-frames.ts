@@ -22,7 +22,7 @@ export interface FlightFrame {
 
 const MAX_REFERENCE_COUNT = 16;
 // In shoe lengths.
-const PATCH_SIDE = 2.3;
+const PATCH_SIDE = 2;
 const EDGE_WIDTH = 0.04;
 const MAX_PATCH_PIXELS = 320;
 

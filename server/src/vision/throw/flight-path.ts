@@ -14,7 +14,7 @@ export interface PathPoint extends Observation {
 }
 
 /** The first pass loses the shoe next to the hand and near the ground, so the path extends past both ends. */
-const MARGIN_FRAME_COUNT = 16;
+const MARGIN_FRAME_COUNT = 14;
 
 /** `scale` is the ratio of second-pass pixels to first-pass pixels. */
 export function buildFlightPath(flight: Flight, frames: readonly ScannedFrame[], scale: number): PathPoint[] {

@@ -14,7 +14,7 @@ const UNAIDED_SCAN = { maxSide: 384, threshold: 18 };
 const HINTED_SCAN = { maxSide: 640, threshold: 12 };
 const HINT_WINDOW_MS = 3000;
 const DETAIL_MAX_SIDE = 1280;
-const DETAIL_SHOE_LENGTH = 88;
+const DETAIL_SHOE_LENGTH = 72;
 const MIN_SEGMENTED_FRAME_COUNT = 5;
 
 async function scanForThrow({ source, startMs, endMs, hint }: ThrowQuery) {
