@@ -11,6 +11,8 @@ import { drawColumns, getColumnHeight, measureColumns } from "../stat-columns";
 import { drawText, measureText } from "../text";
 
 const HEADLINE_SIZE = 88;
+/** How far an italic 7 leans past its advance width. */
+const ITALIC_OVERHANG = 0.06 * HEADLINE_SIZE;
 const DATE_SIZE = 12;
 const DATE_ROW_HEIGHT = 22;
 const RULE = { width: 44, height: 3, gap: 13 };
@@ -28,7 +30,12 @@ export function buildNumbersScene({ run, headline, details, hasDate, accent, ink
   const ruleBottom = baseline + RULE.gap + RULE.height;
   const columnsTop = ruleBottom + RULE.gap;
   const size = {
-    width: Math.max(measureText(date), measureText(title), measureColumns(details, COLUMNS), RULE.width),
+    width: Math.max(
+      measureText(date),
+      measureText(title) + ITALIC_OVERHANG,
+      measureColumns(details, COLUMNS),
+      RULE.width,
+    ),
     height: details.length > 0 ? columnsTop + getColumnHeight(COLUMNS) : ruleBottom,
   };
 

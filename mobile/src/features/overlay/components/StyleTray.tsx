@@ -2,7 +2,7 @@
 import { listAvailableStyles, OVERLAY_STYLES, resolveStyle } from "@kilosnap/core/overlay/build-scene";
 import type { OverlayOptions, OverlayStyle } from "@kilosnap/core/overlay/options";
 import type { RunStats } from "@kilosnap/core/runs/run";
-import { useCallback, useEffect, useRef } from "react";
+import { useEffect, useRef } from "react";
 import { ScrollView, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Touchable } from "../../../components/Touchable";
@@ -21,24 +21,24 @@ interface StyleTrayProps {
   onSelect: (style: OverlayStyle) => void;
 }
 
+function scrollToTile(scrollView: ScrollView | null, tileIndex: number): void {
+  scrollView?.scrollTo({ x: Math.max(0, tileIndex - LEADING_TILE_COUNT) * (TILE.width + spacing.xs) });
+}
+
 export function StyleTray({ run, options, inset, onSelect }: StyleTrayProps) {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const availableStyles = listAvailableStyles(run);
   const selectedIndex = availableStyles.indexOf(resolveStyle(run, options.style));
 
-  const scrollToSelection = useCallback(() => {
-    const x = Math.max(0, selectedIndex - LEADING_TILE_COUNT) * (TILE.width + spacing.xs);
-    scrollRef.current?.scrollTo({ x });
-  }, [selectedIndex]);
-  useEffect(scrollToSelection, [scrollToSelection]);
+  useEffect(() => scrollToTile(scrollRef.current, selectedIndex), [selectedIndex]);
 
   return (
     <ScrollView
       ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={scrollToSelection}
+      onContentSizeChange={() => scrollToTile(scrollRef.current, selectedIndex)}
     >
       <View role="radiogroup" aria-label="Style" style={[styles.tray, { paddingHorizontal: inset }]}>
         {availableStyles.map((style, index) => (
