@@ -3,7 +3,7 @@ import { describe, expect, jest, test } from "@jest/globals";
 import { BackendError } from "../../src/services/http/backend-error";
 import { cancelJob, reconcileJobs } from "../../src/services/jobs/job.service";
 import { getProjectFilePath, saveProject } from "../../src/services/project.service";
-import { neverSettle } from "./support/job-fixtures";
+import { flushPromises, neverSettle } from "./support/job-fixtures";
 import { advanceToNextPoll, fixture, getProject, getStage, submitJob } from "./support/job-harness";
 
 const hasProjectFile = (fileName = "none") =>
@@ -16,9 +16,17 @@ async function renderReel(): Promise<void> {
 }
 
 describe("submitting", () => {
-  test("enqueues all uploads together", async () => {
+  test("uploads one clip at a time in the foreground", async () => {
     fixture.backend.uploadJobMedia.mockImplementation(neverSettle);
     await submitJob();
+    expect(fixture.backend.uploadJobMedia).toHaveBeenCalledTimes(1);
+  });
+
+  test("enqueues the remaining uploads when the app leaves the foreground", async () => {
+    fixture.backend.uploadJobMedia.mockImplementation(neverSettle);
+    await submitJob();
+    fixture.system.isForeground.setValue(false);
+    await flushPromises();
     expect(fixture.backend.uploadJobMedia).toHaveBeenCalledTimes(3);
   });
 

@@ -12,8 +12,10 @@ const NETWORK_ERROR = new BackendError("network", "Connection reset");
 const listUploadedIds = () => fixture.backend.uploadJobMedia.mock.calls.map(([, assetId]) => assetId);
 const getClipId = (index: number) => fixture.project.edit.clips[index].id;
 
+/** The first of the three clips arrives, and the second fails. */
 async function submitWithFailedUpload(error = NETWORK_ERROR): Promise<void> {
-  fixture.backend.uploadJobMedia.mockRejectedValueOnce(error);
+  const { uploadJobMedia } = fixture.backend;
+  uploadJobMedia.mockImplementationOnce(uploadJobMedia.getMockImplementation()).mockRejectedValueOnce(error);
   await submitJob();
   fixture.backend.uploadJobMedia.mockClear();
 }
@@ -32,17 +34,17 @@ describe("a failed upload", () => {
     ]);
   });
 
-  test("is retried with only the missing clip", async () => {
+  test("is retried with only the missing clips", async () => {
     await submitWithFailedUpload();
     await submitJob();
-    expect(listUploadedIds()).toEqual([getClipId(0)]);
+    expect(listUploadedIds()).toEqual([getClipId(1), getClipId(2)]);
   });
 
-  test("is retried with only the missing clip after a restart", async () => {
+  test("is retried with only the missing clips after a restart", async () => {
     await submitWithFailedUpload();
     await relaunchApp();
     await submitJob();
-    expect(listUploadedIds()).toEqual([getClipId(0)]);
+    expect(listUploadedIds()).toEqual([getClipId(1), getClipId(2)]);
   });
 
   test("is replaced by a new job when the edit has changed", async () => {

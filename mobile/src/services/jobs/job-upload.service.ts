@@ -1,6 +1,8 @@
 // Uploads the clips that the server does not have yet.
+import pLimit from "p-limit";
 import { getReelProject } from "../../store/projects.store";
 import type { Adapters } from "../adapters/adapters.types";
+import type { ObservableFlag } from "../adapters/system.types";
 import { ClipError } from "../clips/clip-error";
 import { hasErrorCode } from "../http/backend-error";
 import { getProjectFilePath } from "../project.service";
@@ -18,8 +20,32 @@ function getSentFraction(uploads: readonly Upload[]): number {
   return uploads.reduce((sum, upload) => sum + upload.byteCount * upload.sentFraction, 0) / totalBytes;
 }
 
+/**
+ * In the foreground clips go one at a time, so that the server renders each while the next uploads. When the
+ * app leaves it, the rest are enqueued at once, because a suspended app cannot start a transfer.
+ */
+async function runUploads(
+  isForeground: ObservableFlag,
+  clipIds: readonly string[],
+  uploadClip: (clipId: string) => Promise<void>,
+): Promise<void> {
+  const getConcurrency = () => (isForeground.getValue() ? 1 : Infinity);
+  const limit = pLimit(getConcurrency());
+  const unsubscribe = isForeground.subscribe(() => {
+    limit.concurrency = getConcurrency();
+  });
+
+  // After a failure no further upload starts, but those under way finish, so that Retry has less to send.
+  const errors: unknown[] = [];
+  await limit.map(clipIds, async (clipId) => {
+    if (errors.length === 0) await uploadClip(clipId).catch((error: unknown) => errors.push(error));
+  });
+  unsubscribe();
+  if (errors.length > 0) throw errors[0];
+}
+
 export async function uploadMissingClips(
-  { backend, files }: Pick<Adapters, "backend" | "files">,
+  { backend, files, system }: Pick<Adapters, "backend" | "files" | "system">,
   attempt: JobAttempt,
   remoteId: string,
   missingClipIds: readonly string[],
@@ -49,9 +75,5 @@ export async function uploadMissingClips(
   }
 
   await enterStage(attempt, "uploading", getSentFraction(uploads));
-  // All are enqueued together, because iOS delays transfers that start while the app is in the background.
-  // One failure does not stop the others, so that Retry has less to send.
-  const results = await Promise.allSettled(missingClipIds.map(uploadClip));
-  const rejection = results.find((result) => result.status === "rejected");
-  if (rejection) throw rejection.reason;
+  await runUploads(system.isForeground, missingClipIds, uploadClip);
 }
