@@ -12,7 +12,7 @@ import { createWebLineLayers } from "./pose/web-line-layer";
 import { addClosingStats } from "./stats-layer";
 import type { ClipPlanner } from "./template";
 
-const SEARCH_FRAMES_PER_SECOND = 2.5;
+const SEARCH_FRAMES_PER_SECOND = 2;
 const HAND_FRAMES_PER_SECOND = 10;
 /** An untrimmed clip plays from this long after the gesture to this long before it. */
 const GESTURE_MARGIN_MS = 1200;
