@@ -1,6 +1,7 @@
 // The smooth shape that the flames are carved from: the shoe's outline, its trail, and a plume above both.
 import { clamp, type Point, type Rectangle } from "@kilosnap/core/math";
 import { createPlane, type Plane, samplePlane } from "../../vision/throw/plane";
+import { smoothstep } from "./easing";
 import type { EffectFrame } from "./effect-frames";
 
 /** Values are 1 on the shoe and fall to 0. Cell (0, 0) has its top-left corner at output pixel (x, y). */
@@ -50,13 +51,14 @@ function getCellRange({ x, y, width, height, cellSize }: FuelField, center: Poin
   };
 }
 
-function addCone(field: FuelField, center: Point, radius: number, peak: number): void {
+function addTrailPoint(field: FuelField, center: Point, radius: number, peak: number): void {
   const { left, top, right, bottom } = getCellRange(field, center, radius);
   for (let row = top; row < bottom; row++) {
     const offsetY = field.y + (row + 0.5) * field.cellSize - center.y;
     for (let column = left; column < right; column++) {
       const offsetX = field.x + (column + 0.5) * field.cellSize - center.x;
-      const value = peak * (1 - Math.sqrt(offsetX * offsetX + offsetY * offsetY) / radius);
+      const distance = Math.sqrt(offsetX * offsetX + offsetY * offsetY);
+      const value = peak * (1 - smoothstep(0, radius, distance));
       const index = row * field.width + column;
       if (value > (field.data[index] ?? 0)) field.data[index] = value;
     }
@@ -83,7 +85,12 @@ export function buildFuelField(frame: EffectFrame, distances: Plane, bounds: Rec
   addPlume(field, 1 + PLUME_HEIGHT * CELLS_PER_UNIT * intensity);
   for (const [index, point] of trail.entries()) {
     const remaining = 1 - index / trail.length;
-    addCone(field, point, unit * TRAIL_RADIUS * (0.15 + 0.85 * remaining), 0.35 + 0.7 * Math.sqrt(remaining));
+    addTrailPoint(
+      field,
+      point,
+      unit * TRAIL_RADIUS * (0.15 + 0.85 * remaining),
+      0.3 + 0.65 * Math.sqrt(remaining),
+    );
   }
   return field;
 }

@@ -65,7 +65,7 @@ function drawSparksBornAt(
     const angle = 2 * Math.PI * random();
     const range = lerp(0.3, 1.2, random());
     const life = lerp(0.5, 1, random()) * MAX_LIFE_FRAMES;
-    const width = birth.unit * lerp(0.01, 0.028, random() ** 2);
+    const width = birth.unit * lerp(0.009, 0.022, random() ** 2);
     const [head, tail] = [age, age - 0.9].map((time) => {
       const radius = 0.35 + range * (1 - Math.exp(-time / 8));
       return {

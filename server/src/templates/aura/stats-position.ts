@@ -9,7 +9,7 @@ const HEAD_HEIGHT = 3.3;
 /** In shoe lengths: from a raised hand to the chin. */
 const CHIN_DEPTH = 2.6;
 /** In output pixels; leaves room for a caption. */
-const LOWEST_EDGE = REEL_FORMAT.height - 170;
+const PREFERRED_BOTTOM = REEL_FORMAT.height - 170;
 
 /** Moves the stats below the shoe unless there is room for them above the thrower's head. */
 export function moveStatsClear(
@@ -17,9 +17,13 @@ export function moveStatsClear(
   { center, length }: Pick<EffectFrame, "center" | "length">,
 ): SceneLayer {
   const top = layer.getPosition(layer.staticFromFrameIndex ?? 0).y;
-  const lowTop = clamp(center.y + CHIN_DEPTH * length, top, LOWEST_EDGE - layer.size.height);
+  const lowTop = clamp(
+    PREFERRED_BOTTOM - layer.size.height,
+    center.y + length / 2,
+    center.y + CHIN_DEPTH * length,
+  );
   const fitsAbove = top + layer.size.height <= center.y - HEAD_HEIGHT * length;
-  const fitsBelow = lowTop >= center.y + length / 2;
+  const fitsBelow = lowTop + layer.size.height <= REEL_FORMAT.height;
   if (fitsAbove || !fitsBelow) return layer;
   return {
     ...layer,

@@ -14,6 +14,7 @@ const UNAIDED_SCAN = { maxSide: 384, threshold: 18 };
 const HINTED_SCAN = { maxSide: 640, threshold: 12 };
 const HINT_WINDOW_MS = 3000;
 const DETAIL_MAX_SIDE = 1280;
+/** The second pass scales frames so that the shoe is this many pixels long. */
 const DETAIL_SHOE_LENGTH = 72;
 const MIN_SEGMENTED_FRAME_COUNT = 5;
 
