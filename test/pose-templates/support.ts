@@ -15,7 +15,7 @@ const CLIP_SIZE = { width: 360, height: 640 };
 const overlay: OverlayOptions = {
   style: "numbers",
   unit: "km",
-  fields: { distance: true, time: true, pace: true },
+  fields: { distance: true, time: true, pace: true, date: true },
 };
 export const STATS_REQUEST = { run: createRunStats(5), overlay };
 /** The distance figure, in fractions of the reel; an athlete on the ground stays below it. */
