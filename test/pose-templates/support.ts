@@ -2,22 +2,20 @@
 import { randomUUID } from "node:crypto";
 import path from "node:path";
 import type { Point } from "@kilosnap/core/math";
-import type { OverlayOptions } from "@kilosnap/core/overlay/options";
+import { ALL_OVERLAY_FIELDS } from "@kilosnap/core/overlay/options";
 import type { Frame } from "@kilosnap/server/render/frames";
 import { measureDistance } from "@kilosnap/server/vision/pose/body";
 import { type AthleteClipOptions, writeAthleteClip } from "../../dev/samples/athlete-clip";
 import { decodeFrames, type Rgb } from "../../server/test/support/decode";
-import { createRunStats } from "../../server/test/support/reels";
+import { createRunStats, type ReelInput } from "../../server/test/support/reels";
 
 /** The default size of an athlete clip, so that a reel's pixels line up with the skeleton's. */
 const CLIP_SIZE = { width: 360, height: 640 };
 
-const overlay: OverlayOptions = {
-  style: "numbers",
-  unit: "km",
-  fields: { distance: true, time: true, pace: true, date: true },
+export const STATS_REQUEST: Pick<ReelInput, "run" | "overlay"> = {
+  run: createRunStats(5),
+  overlay: { style: "numbers", unit: "km", fields: ALL_OVERLAY_FIELDS },
 };
-export const STATS_REQUEST = { run: createRunStats(5), overlay };
 /** The distance figure, in fractions of the reel; an athlete on the ground stays below it. */
 export const STATS_REGION = { x: 0.25, y: 0.17, width: 0.5, height: 0.12 };
 
