@@ -104,7 +104,7 @@ async function* streamProgram(
     writePipeInput(input, getPipe(FIRST_INPUT_FD + index)).catch(killProgram),
   );
 
-  let stallTimer: NodeJS.Timeout | undefined;
+  let stallTimer: ReturnType<typeof startStallTimer> | undefined;
   try {
     await inputReady;
     stallTimer = startStallTimer();

@@ -46,15 +46,14 @@ function buildCropFilters(source: MediaSource, { pictures }: Segment): string[] 
   // Relative to iw and ih, which differ from the source's size when its pixels are not square.
   const toColumns = `*iw/${source.width}`;
   const toRows = `*ih/${source.height}`;
+  const evenSize = `2*floor(${crop.width / 2}${toColumns}):2*floor(${crop.height / 2}${toRows})`;
   const [x, y] = (["x", "y"] as const).map((axis) =>
     buildTableExpression(
       "n",
       pictures.map((picture) => picture.crop[axis]),
     ),
   );
-  return [
-    `crop=${crop.width}${toColumns}:${crop.height}${toRows}:'${x}${toColumns}':'${y}${toRows}':exact=1`,
-  ];
+  return [`crop=${evenSize}:'${x}${toColumns}':'${y}${toRows}':exact=1`];
 }
 
 /** Converts colour at the smaller of the two sizes, where it costs less. */

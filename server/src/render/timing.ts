@@ -1,8 +1,8 @@
 // Maps a scene's output frames to source times.
-import { REEL_FORMAT } from "@kilosnap/core/reels/limits";
+import { FRAME_DURATION_MS } from "@kilosnap/core/reels/trim-range";
 import type { SceneTiming } from "./plan";
 
-export const FRAME_DURATION_MS = 1000 / REEL_FORMAT.framesPerSecond;
+export { FRAME_DURATION_MS };
 
 type PlayTiming = Extract<SceneTiming, { type: "play" }>;
 

@@ -10,8 +10,8 @@ import type { ScenePlan } from "../../render/plan";
 import { convertToFrames, countSceneFrames, getSourceTime } from "../../render/timing";
 import type { ClipContext } from "../template";
 
-/** One ink will do when it suits all but this fraction of the background. */
-const MAX_UNSUITED_FRACTION = 0.15;
+/** How much of the background an ink may not suit. Dark text is lost even on a small patch, such as a head. */
+const MAX_UNSUITED_FRACTION = { light: 0.15, dark: 0.02 };
 
 /** A coarse grid of the luma of the footage under `area` (output pixels), midway through the hold of the final figures. */
 async function readLumaUnder(area: Rectangle, scene: ScenePlan, { source, signal }: ClipContext) {
@@ -44,6 +44,6 @@ export async function chooseContrast(
 ): Promise<{ ink: OverlayInk; hasScrim: boolean }> {
   const lumas = await readLumaUnder(area, scene, context);
   const brightFraction = lumas.filter((luma) => chooseInk(luma) === "dark").length / lumas.length;
-  if (brightFraction > 1 - MAX_UNSUITED_FRACTION) return { ink: "dark", hasScrim: false };
-  return { ink: "light", hasScrim: brightFraction > MAX_UNSUITED_FRACTION };
+  if (brightFraction > 1 - MAX_UNSUITED_FRACTION.dark) return { ink: "dark", hasScrim: false };
+  return { ink: "light", hasScrim: brightFraction > MAX_UNSUITED_FRACTION.light };
 }
