@@ -148,6 +148,7 @@ export class PhoneDriver {
   }
 
   private async waitForStart(): Promise<void> {
-    await this.page.waitForFunction(() => "phone" in window);
+    // The app draws its first button once its fonts and stores have loaded.
+    await this.page.locator('[role="button"]').first().waitFor({ state: "attached" });
   }
 }

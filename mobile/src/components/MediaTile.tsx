@@ -1,13 +1,13 @@
 // One photo or video of a media grid.
 import { formatDuration } from "@kilosnap/core/runs/format";
 import { format } from "date-fns/format";
-import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { MediaAsset } from "../services/adapters/library.types";
 import { fixedColors, radii, spacing } from "../theme/tokens";
 import { createThemedStyles } from "../theme/useTheme";
 import { AppText } from "./AppText";
+import { CoverImage } from "./CoverImage";
 import { Touchable } from "./Touchable";
 
 export const TILE_MARGIN = 2;
@@ -31,21 +31,22 @@ function describeAsset({ mediaType, capturedAtMs }: MediaAsset): string {
 
 export function MediaTile({ asset, onPress, isSelected, disabled, note, children }: MediaTileProps) {
   const styles = useStyles();
+  const duration = asset.mediaType === "video" ? formatDuration(asset.durationMs / 1000) : undefined;
   return (
     <Touchable
       role={isSelected === undefined ? "button" : "checkbox"}
       aria-checked={isSelected}
-      aria-label={note === undefined ? describeAsset(asset) : `${describeAsset(asset)}, ${note}`}
+      aria-label={[describeAsset(asset), note, duration].filter(Boolean).join(", ")}
       disabled={disabled}
       onPress={() => onPress()}
       style={styles.tile}
     >
-      <Image alt="" source={asset.previewUri} recyclingKey={asset.id} style={StyleSheet.absoluteFill} />
+      <CoverImage uri={asset.previewUri} />
       {isSelected && <View style={[StyleSheet.absoluteFill, styles.selection]} />}
       {children}
-      {asset.mediaType === "video" && (
+      {duration !== undefined && (
         <AppText variant="label" style={styles.duration}>
-          {formatDuration(asset.durationMs / 1000)}
+          {duration}
         </AppText>
       )}
     </Touchable>

@@ -27,7 +27,7 @@ export function RunSummary({ run, children }: { run: Run; children?: ReactNode }
         </AppText>
         {children}
       </View>
-      <View>
+      <View style={styles.totals}>
         <AppText variant="strong" align="right">
           {formatDuration(run.durationS)}
         </AppText>
@@ -42,5 +42,6 @@ export function RunSummary({ run, children }: { run: Run; children?: ReactNode }
 const styles = StyleSheet.create({
   figures: { flex: 1 },
   column: { flexShrink: 1 },
+  totals: { marginLeft: "auto" },
   unit: { fontSize: 17 },
 });

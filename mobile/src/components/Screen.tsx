@@ -28,7 +28,12 @@ export function Screen({ title, actions, footer, layout = "scroll", hasBackButto
       <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: isInTab ? 0 : insets.bottom }]}>
         <Header title={title} actions={actions} hasBackButton={hasBackButton ?? !isInTab} />
         {layout === "scroll" ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+          // Focusable, so that a hardware keyboard can scroll a screen without controls.
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.scrollContent}
+          >
             {children}
           </ScrollView>
         ) : (

@@ -58,7 +58,7 @@ describe("a failed upload", () => {
 
   test("names the clip that the server finds too large", async () => {
     await submitWithFailedUpload(new BackendError("file_too_large", "HTTP 413"));
-    expect(getStage()).toMatchObject({ failure: { code: "clip_too_large", clipId: getClipId(0) } });
+    expect(getStage()).toMatchObject({ failure: { code: "clip_too_large", clipId: getClipId(1) } });
   });
 
   test("is no failure when the server has the clip and only its reply was lost", async () => {

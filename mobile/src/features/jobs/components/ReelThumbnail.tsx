@@ -1,6 +1,5 @@
 // A reel project's still, covering its parent.
-import { Image } from "expo-image";
-import { StyleSheet } from "react-native";
+import { CoverImage } from "../../../components/CoverImage";
 import { RunnerArtwork } from "../../../components/Artwork";
 import { useAdapters } from "../../../hooks/useAdapters";
 import { getProjectFilePath } from "../../../services/project.service";
@@ -11,5 +10,5 @@ export function ReelThumbnail({ project }: { project: ReelProject }) {
   if (project.thumbnailFileName === undefined)
     return <RunnerArtwork landscape="night" viewBox="120 0 280 500" />;
   const uri = files.getUri(getProjectFilePath(project.id, project.thumbnailFileName));
-  return <Image alt="" source={uri} recyclingKey={project.id} style={StyleSheet.absoluteFill} />;
+  return <CoverImage uri={uri} />;
 }

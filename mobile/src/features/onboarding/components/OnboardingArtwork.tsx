@@ -36,6 +36,6 @@ export function OnboardingArtwork({ step }: { step: OnboardingStep }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, minHeight: 200, borderRadius: radii.sheet, overflow: "hidden" },
+  frame: { flex: 1, minHeight: 140, borderRadius: radii.sheet, overflow: "hidden" },
   overlay: { position: "absolute", top: "6%", left: "8%", width: "84%", height: "40%" },
 });

@@ -1,7 +1,7 @@
 // The chip that shows the current frame, and the sheet that changes it.
 import { fitInside, frameSchema, getAspectRatio, type Frame } from "@kilosnap/core/photo/frame";
 import { useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Chip } from "../../../components/Chip";
 import { Sheet } from "../../../components/Sheet";
@@ -15,11 +15,14 @@ const FRAME_LABELS: Record<Frame, { title: string; caption: string }> = {
   "4:5": { title: "4:5", caption: "Post" },
   "1:1": { title: "1:1", caption: "Square" },
 };
+/** Below this window width the header has no room for the chip's icon. */
+const MIN_WIDTH_FOR_ICON = 360;
 const ICON_SIZE = { width: 40, height: 48 };
 
 export function FramePicker({ edit, onChange }: { edit: PhotoEdit; onChange: (frame: Frame) => void }) {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ICON;
   const { title } = FRAME_LABELS[edit.frame];
 
   function selectFrame(frame: Frame): void {
@@ -30,7 +33,7 @@ export function FramePicker({ edit, onChange }: { edit: PhotoEdit; onChange: (fr
   return (
     <>
       <Chip
-        icon="crop"
+        icon={isNarrow ? undefined : "crop"}
         label={title}
         accessibilityLabel={`Frame: ${title}`}
         onPress={() => setIsOpen(true)}

@@ -33,10 +33,10 @@ export function OptionCard({ title, caption, isChecked, onPress, children }: Opt
       style={[styles.card, isChecked && styles.checkedCard]}
     >
       <View style={styles.picture}>{children}</View>
-      <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant="label" align="center">
         {title}
       </AppText>
-      <AppText variant="caption" color="muted" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant="caption" color="muted" align="center">
         {caption}
       </AppText>
     </Touchable>
@@ -44,7 +44,7 @@ export function OptionCard({ title, caption, isChecked, onPress, children }: Opt
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  group: { flexDirection: "row", gap: spacing.sm },
+  group: { flexDirection: "row", gap: spacing.xs },
   card: {
     flex: 1,
     alignItems: "center",

@@ -2,9 +2,8 @@
 import { CENTERED_CROP, getPhotoRectangle } from "@kilosnap/core/photo/frame";
 import type { CanvasTransform } from "@kilosnap/core/photo/gesture";
 import type { CanvasGeometry } from "@kilosnap/core/photo/hit-test";
-import { Image } from "expo-image";
-import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
+import { CoverImage } from "../../../components/CoverImage";
 import { getRectangleStyle } from "../getRectangleStyle";
 
 interface PhotoLayerProps {
@@ -35,7 +34,7 @@ export function PhotoLayer({
 
   return (
     <Animated.View style={[getRectangleStyle(unzoomed), animatedStyle]}>
-      <Image source={uri} allowDownscaling={!isZoomed} cachePolicy="none" style={StyleSheet.absoluteFill} />
+      <CoverImage uri={uri} allowDownscaling={!isZoomed} cachePolicy="none" />
     </Animated.View>
   );
 }

@@ -1,8 +1,8 @@
 // A small picture of a photo project that covers its parent, cropped around the overlay.
 import type { Size } from "@kilosnap/core/math";
 import { getAspectRatio, getPhotoRectangle } from "@kilosnap/core/photo/frame";
-import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
+import { CoverImage } from "../../../components/CoverImage";
 import { useOverlayScene } from "../../../hooks/photo/useOverlayScene";
 import { useAdapters } from "../../../hooks/useAdapters";
 import { useLayoutSize } from "../../../hooks/useLayoutSize";
@@ -24,9 +24,8 @@ function FramedPicture({ project, parentSize }: { project: PhotoProject; parentS
 
   return (
     <View style={getRectangleStyle(frameRectangle)}>
-      <Image
-        source={files.getUri(getThumbnailPath(project))}
-        recyclingKey={project.id}
+      <CoverImage
+        uri={files.getUri(getThumbnailPath(project))}
         style={getRectangleStyle(getPhotoRectangle(crop, photo, frameRectangle))}
       />
       <PlacedOverlay scene={scene} placement={placement} frameSize={frameRectangle} />

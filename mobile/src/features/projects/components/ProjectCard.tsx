@@ -1,18 +1,15 @@
 // One project of the grid: thumbnail, status, backup badge, title, type and updated time.
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
-import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText";
-import { RunnerArtwork } from "../../../components/Artwork";
 import { Badge, type BadgeProps } from "../../../components/Badge";
 import { Card } from "../../../components/Card";
 import { IconButton } from "../../../components/IconButton";
 import { Row } from "../../../components/Row";
-import { useAdapters } from "../../../hooks/useAdapters";
-import { getProjectFilePath } from "../../../services/project.service";
 import { useIsBackedUp } from "../../../store/backup.store";
-import type { Project, ReelProject } from "../../../store/project.types";
+import type { Project } from "../../../store/project.types";
 import { fixedColors, radii, spacing } from "../../../theme/tokens";
+import { ReelThumbnail } from "../../jobs/components/ReelThumbnail";
 import { PhotoThumbnail } from "../../photo-editor/components/PhotoThumbnail";
 
 export const CARD_MARGIN = 6;
@@ -29,13 +26,6 @@ const STATUS_BADGES: Record<Project["status"], BadgeProps> = {
 function formatAge(updatedAt: string, nowMs: number): string {
   const updatedAtMs = Date.parse(updatedAt);
   return nowMs - updatedAtMs < 60_000 ? "just now" : `${formatDistanceStrict(updatedAtMs, nowMs)} ago`;
-}
-
-function ReelThumbnail({ project }: { project: ReelProject }) {
-  const { files } = useAdapters();
-  if (project.thumbnailFileName === undefined) return <RunnerArtwork landscape="night" />;
-  const uri = files.getUri(getProjectFilePath(project.id, project.thumbnailFileName));
-  return <Image alt="" source={uri} recyclingKey={project.id} style={StyleSheet.absoluteFill} />;
 }
 
 interface ProjectCardProps {

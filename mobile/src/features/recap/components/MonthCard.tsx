@@ -3,7 +3,7 @@ import { TEMPLATES } from "@kilosnap/core/reels/templates";
 import { formatDistanceWithUnit, formatDuration } from "@kilosnap/core/runs/format";
 import { sumRunTotals } from "@kilosnap/core/runs/run";
 import { formatCount } from "@kilosnap/core/text";
-import { Image } from "expo-image";
+import { CoverImage } from "../../../components/CoverImage";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
@@ -58,7 +58,7 @@ export function MonthCard({
       {month.scenes.length > 0 && (
         <Row gap="xs">
           {month.scenes.slice(0, MAX_THUMBNAIL_COUNT).map(({ video }) => (
-            <Image key={video.id} alt="" source={video.previewUri} style={styles.thumbnail} />
+            <CoverImage key={video.id} uri={video.previewUri} style={styles.thumbnail} />
           ))}
         </Row>
       )}

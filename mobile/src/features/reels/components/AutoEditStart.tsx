@@ -3,8 +3,8 @@ import { BEST_CUTS_LIMITS } from "@kilosnap/core/api/best-cuts";
 import type { Run } from "@kilosnap/core/runs/run";
 import { selectSpread } from "@kilosnap/core/spread";
 import { formatCount } from "@kilosnap/core/text";
-import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
+import { CoverImage } from "../../../components/CoverImage";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
@@ -63,7 +63,7 @@ export function AutoEditStart({ draft, run }: { draft: ReelDraft; run: Run }) {
     <DraftScreen project={project} footer={footer}>
       <View style={styles.collage}>
         {selectSpread(assets, COLLAGE_TILE_COUNT).map((asset) => (
-          <Image key={asset.id} alt="" source={asset.previewUri} style={styles.tile} />
+          <CoverImage key={asset.id} uri={asset.previewUri} style={styles.tile} />
         ))}
       </View>
       <AppText color="muted">{TEMPLATE_SUMMARIES.autoedit}</AppText>

@@ -28,6 +28,7 @@ interface ClipRowProps {
 
 export function ClipRow({ projectId, clip, title, subtitle, onPress, ...props }: ClipRowProps) {
   const styles = useStyles();
+  const badgeLabel = props.showsStats ? "Stats here" : undefined;
   const content = (
     <Row style={styles.content}>
       {props.leading}
@@ -41,7 +42,7 @@ export function ClipRow({ projectId, clip, title, subtitle, onPress, ...props }:
       <View style={styles.fill}>
         <Row gap="xs" wrap>
           <AppText variant="strong">{title}</AppText>
-          {props.showsStats && <Badge label="Stats here" tone="accent" />}
+          {badgeLabel !== undefined && <Badge label={badgeLabel} tone="accent" />}
         </Row>
         <AppText variant="caption" color={clip ? "muted" : "warning"}>
           {subtitle}
@@ -54,7 +55,7 @@ export function ClipRow({ projectId, clip, title, subtitle, onPress, ...props }:
     <Card style={[styles.card, !clip && styles.emptyCard]}>
       {onPress ? (
         <Touchable
-          aria-label={`${props.actionLabel}, ${title}, ${subtitle}`}
+          aria-label={[props.actionLabel, title, badgeLabel, subtitle].filter(Boolean).join(", ")}
           onPress={onPress}
           style={styles.fill}
         >

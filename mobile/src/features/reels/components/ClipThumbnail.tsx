@@ -1,6 +1,6 @@
 // A still frame of a clip.
-import { Image } from "expo-image";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { View, type StyleProp, type ViewStyle } from "react-native";
+import { CoverImage } from "../../../components/CoverImage";
 import { Icon } from "../../../components/Icon";
 import { useClipFrame, useLibraryPreview } from "../../../hooks/reels/useClipMedia";
 import type { Clip } from "../../../store/reel-edit.types";
@@ -21,7 +21,7 @@ export function ClipThumbnail({ projectId, clip, timeMs, style }: ClipThumbnailP
   const uri = frame?.uri ?? previewUri;
   return (
     <View aria-hidden style={[styles.thumbnail, style]}>
-      {uri !== undefined && <Image alt="" source={uri} transition={120} style={StyleSheet.absoluteFill} />}
+      {uri !== undefined && <CoverImage uri={uri} transition={120} />}
       {uri === undefined && isError && <Icon name="image-broken-variant" size={18} color="muted" />}
     </View>
   );

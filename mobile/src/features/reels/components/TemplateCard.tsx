@@ -42,11 +42,12 @@ export function TemplateCard({ templateId, run, isWide, onOpen, onOpenGuide }: T
   const isOnline = useIsOnline();
   const { name } = TEMPLATES[templateId];
   const clipCount = describeClipCount(templateId, run);
+  const caption = isWide ? `${TEMPLATE_SUMMARIES[templateId]} ${clipCount}.` : clipCount;
 
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={`${name}, ${isOnline ? clipCount : "Offline"}`}
+        aria-label={`${name}, ${caption}${isOnline ? "" : ", Offline"}`}
         accessibilityHint={TEMPLATE_SUMMARIES[templateId]}
         disabled={!isOnline}
         onPress={onOpen}
@@ -63,7 +64,7 @@ export function TemplateCard({ templateId, run, isWide, onOpen, onOpenGuide }: T
         <View style={isWide ? styles.wideText : styles.text}>
           <AppText variant="heading">{name}</AppText>
           <AppText variant="caption" color="muted">
-            {isWide ? `${TEMPLATE_SUMMARIES[templateId]} ${clipCount}.` : clipCount}
+            {caption}
           </AppText>
         </View>
       </Touchable>
