@@ -30,6 +30,8 @@ export interface Candidates {
 
 /** A longer distance is more often a week's total than one run. */
 export const MAX_TYPICAL_DISTANCE_M = 44_000;
+/** A figure in smaller type than this share of another is subordinate to it. */
+export const MIN_RIVAL_HEIGHT_RATIO = 0.75;
 const MIN_PACE_S = 90;
 const MAX_PACE_S = 40 * 60;
 
@@ -118,4 +120,15 @@ export function listCandidates(figures: readonly Figure[]): Candidates {
       ),
     ].sort((first, second) => second.score - first.score),
   };
+}
+
+export function getHeightRatio(candidate: Candidate, reference: Candidate): number {
+  return candidate.figure.frame.height / reference.figure.frame.height;
+}
+
+/** False for one value that is displayed twice, even at two precisions. */
+export function hasDifferentValue(first: Candidate, second: Candidate): boolean {
+  const tolerance =
+    first.resolution === second.resolution ? 0 : Math.max(first.resolution, second.resolution) * 1.01;
+  return first.figure !== second.figure && Math.abs(first.value - second.value) > tolerance;
 }

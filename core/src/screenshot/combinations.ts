@@ -98,7 +98,10 @@ function combine(
       ([distance, duration, rate].some(isDoubtful) ? DOUBTFUL_AGREEMENT_WEIGHT : 1);
     return [{ distance, duration, rate, agreement, unit, score: score + bonus }];
   });
-  const best = findMinimum(triples, (triple) => -triple.score) ?? pair;
+  // A pace is preferred to a speed because it also shows that the sport is not cycling.
+  const pacedTriples = triples.filter((triple) => isVerified(triple) && triple.rate?.quantity === "pace");
+  const best =
+    findMinimum(pacedTriples.length > 0 ? pacedTriples : triples, (triple) => -triple.score) ?? pair;
   return hasPlausiblePace(best) ? best : { ...best, score: best.score + IMPLAUSIBLE_PACE_SCORE };
 }
 

@@ -19,6 +19,8 @@ export interface ClockMatch {
   isUnmistakable: boolean;
   /** True when a lost "pm" would change the time. */
   dependsOnPeriod: boolean;
+  /** True for "16:33 pm", which has a misread digit. */
+  contradictsPeriod: boolean;
 }
 
 const MONTH_SOURCES = [
@@ -138,5 +140,6 @@ export function matchClock(line: string): ClockMatch | undefined {
     secondOfDay: hourOfDay * 3600 + Number(minute) * 60 + Number(second),
     isUnmistakable: hasPeriod || range !== undefined,
     dependsOnPeriod: !hasPeriod && hour <= 12 && !hourText.startsWith("0"),
+    contradictsPeriod: hasPeriod && hour > 12 && !(prefix && isPm),
   };
 }

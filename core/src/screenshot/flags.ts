@@ -1,11 +1,10 @@
 // Decides which selected figures the runner must confirm. A wrong value without a flag is the worst outcome.
-import { METERS_PER_KM } from "../runs/run";
-import { MAX_TYPICAL_DISTANCE_M, type Candidate, type Candidates } from "./candidates";
-import { getDistanceM, getPaceSPerKm, isDoubtful, isVerified, type Combination } from "./combinations";
-import { measureGap } from "./geometry";
+import { getHeightRatio, hasDifferentValue, MIN_RIVAL_HEIGHT_RATIO, type Candidate } from "./candidates";
+import { getPaceSPerKm, isDoubtful, isVerified, type Combination } from "./combinations";
 import type { PageLine } from "./page-line";
 import type { Figure } from "./regions";
-import { isCredible, MIN_MOVING_SHARE } from "./selection";
+import { isCredible, MAX_RUNNING_PACE_S, MIN_MOVING_SHARE } from "./selection";
+import { showsSeveralRuns, type PageAnalysis } from "./several-runs";
 import { OTHER_SPORT_PATTERN, RUN_PATTERN } from "./vocabulary";
 
 export type FigureFlag = "unreadable" | "unconfirmed" | "unit-unknown" | "several-runs" | "not-a-run";
@@ -16,26 +15,9 @@ const RUNNING_PACES_S_PER_KM = {
   pace: { min: 160, max: 600 },
   speed: { min: 240, max: 540 },
 };
-const STEP_COUNT_PATTERN = /^\d\d?[., ]?\d{3}(?![\d:.,'])/;
-const MIN_RIVAL_HEIGHT_RATIO = 0.75;
-
+const STEP_COUNT_PATTERN = /^\d\d?[., ]?\d{3} ?(?:$|[^\d:.,' ])/;
 const DOMINANT_HEIGHT_RATIO = 1.25;
-
-export interface PageAnalysis {
-  lines: readonly PageLine[];
-  figures: readonly Figure[];
-  candidates: Candidates;
-  combinations: readonly Combination[];
-}
-
-function getHeightRatio(candidate: Candidate, reference: Candidate): number {
-  return candidate.figure.frame.height / reference.figure.frame.height;
-}
-
-function hasDifferentValue(first: Candidate, second: Candidate): boolean {
-  const tolerance = Math.max(first.resolution, second.resolution) * 1.01;
-  return first.figure !== second.figure && Math.abs(first.value - second.value) > tolerance;
-}
+const HEADLINE_HEIGHT_RATIO = 1.5;
 
 function isOtherSport(selected: Combination, lines: readonly PageLine[]): boolean {
   const mentionsRun = lines.some(({ text }) => RUN_PATTERN.test(text));
@@ -56,69 +38,67 @@ function isLedByStepCount({ distance, duration }: Combination, figures: readonly
   );
 }
 
-/** A second distance that is as prominent as the selected one, or has a time or a pace of its own. */
-function isSecondRun(distance: Candidate, selected: Combination, page: PageAnalysis): boolean {
-  const selectedFigures = [selected.distance, selected.duration, selected.rate].map(
-    (candidate) => candidate?.figure,
-  );
-  const isUnused = (candidate: Candidate | undefined) => !selectedFigures.includes(candidate?.figure);
-  const isProminent = getHeightRatio(distance, selected.distance) >= MIN_RIVAL_HEIGHT_RATIO;
-  const isRoundPart = Number.isInteger(distance.value) && distance.value < selected.distance.value;
-  const isLapOrRecord =
-    isRoundPart &&
-    (distance.value === 1 ||
-      distance.figure.shape === "integer" ||
-      (!isProminent && distance.figure.role !== "distance"));
-  if (!isUnused(distance) || isLapOrRecord) return false;
-
-  const isVerifiedSeparately = page.combinations.some(
-    (other) =>
-      other.distance === distance &&
-      isVerified(other) &&
-      isUnused(other.rate) &&
-      hasDifferentValue(other.duration, selected.duration),
-  );
-  if (isVerifiedSeparately) return true;
-  const isExplicit = isCredible(distance) && distance.isIdentified && distance.figure.shape === "decimal";
-  if (!isExplicit || !hasDifferentValue(distance, selected.distance)) return false;
-
-  const belongsToDistance = (other: Candidate) =>
-    isUnused(other) &&
-    !isDoubtful(other) &&
-    measureGap(other.figure.frame, distance.figure.frame) <
-      measureGap(other.figure.frame, selected.distance.figure.frame);
-  const { durations, rates } = page.candidates;
-  const ownFigures = new Set([...durations, ...rates].filter(belongsToDistance).map(({ figure }) => figure));
-  return ownFigures.size > 0 || (isProminent && distance.value * METERS_PER_KM <= MAX_TYPICAL_DISTANCE_M);
-}
-
-function hasSeveralStarts(lines: readonly PageLine[]): boolean {
-  const days = lines.flatMap(({ date, clock }) =>
-    date && clock && date.format !== "relative" ? date.days[0]?.day : [],
-  );
-  return new Set(days).size > 1;
-}
-
 /** A larger figure in larger type suggests that the selection is a lap or a record inside the run. */
 function isDominated(selected: Candidate, others: readonly Candidate[]): boolean {
   return others.some(
     (other) =>
       isCredible(other) &&
-      other.fidelity === "literal" &&
-      other.figure.shape !== "integer" &&
+      other.figure.role !== "elapsed" &&
+      // A whole number is a title or a goal, unless it has lost its separator.
+      other.fidelity === (other.figure.shape === "integer" ? "repaired" : "literal") &&
       other.value > selected.value &&
       hasDifferentValue(other, selected) &&
       getHeightRatio(other, selected) >= DOMINANT_HEIGHT_RATIO,
   );
 }
 
+/** The run's distance is the headline if there is one, and is not in metres if another is in kilometres. */
+function hasLikelierDistance(selected: Candidate, distances: readonly Candidate[]): boolean {
+  return distances.some(
+    (other) =>
+      isCredible(other) &&
+      hasDifferentValue(other, selected) &&
+      (getHeightRatio(other, selected) >= HEADLINE_HEIGHT_RATIO ||
+        (selected.figure.unit === "m" && other.unit !== undefined && other.figure.unit !== "m")),
+  );
+}
+
+/** A short run's time and its paces look alike, and primes are the usual notation of a pace. */
+function mayBePace({ duration, rate }: Combination, durations: readonly Candidate[]): boolean {
+  if (duration.figure.shape !== "primed" || duration.value >= MAX_RUNNING_PACE_S) return false;
+  const isLikelierTime = (other: Candidate) =>
+    isCredible(other) && other.figure.shape !== "primed" && other.figure !== rate?.figure;
+  return !rate?.isIdentified || durations.some(isLikelierTime);
+}
+
+/** True when a shorter time that has lost its separator fits the pace too: the selected one may be elapsed time. */
+function hasGarbledMovingTime(selected: Combination, combinations: readonly Combination[]): boolean {
+  return combinations.some(
+    ({ distance, duration, agreement }) =>
+      distance === selected.distance &&
+      agreement === "exact" &&
+      duration.fidelity === "repaired" &&
+      duration.figure.region === undefined &&
+      duration.value < selected.duration.value &&
+      duration.value >= selected.duration.value * MIN_MOVING_SHARE &&
+      hasDifferentValue(duration, selected.duration),
+  );
+}
+
 /** True when another time on the page may be the moving time, although the pace agrees with this one. */
-function mayIncludePauses(duration: Candidate, others: readonly Candidate[]): boolean {
+function mayIncludePauses({ distance, duration, rate }: Combination, page: PageAnalysis): boolean {
   const { role, shape } = duration.figure;
-  return others.some((other) => {
+  const recordTimes = page.combinations
+    .filter(
+      (other) =>
+        isVerified(other) && other.distance.isIdentified && hasDifferentValue(other.distance, distance),
+    )
+    .map((other) => other.duration);
+  return page.candidates.durations.some((other) => {
     const isShorter = other.fidelity === "literal" && !isDoubtful(other) && other.value < duration.value;
-    if (!isShorter || role === "duration") return false;
+    if (!isShorter || (role === "duration" && other.figure.role !== "duration")) return false;
     if (role === "elapsed" && other.figure.role === "duration") return true;
+    if (other.figure === rate?.figure || recordTimes.includes(other)) return false;
     return other.figure.shape === shape && other.value >= duration.value * MIN_MOVING_SHARE;
   });
 }
@@ -139,12 +119,15 @@ function hasSecondTiming(selected: Combination, combinations: readonly Combinati
     );
 }
 
-function isConfirmed(selected: Combination, { candidates, combinations }: PageAnalysis): boolean {
+function isConfirmed(selected: Combination, page: PageAnalysis): boolean {
+  const { candidates, combinations } = page;
   const { distance, duration } = selected;
   if (!isVerified(selected)) return false;
   // One kilometre's time equals its pace, so any lap agrees with itself.
   if (distance.value === 1) return false;
-  if (mayIncludePauses(duration, candidates.durations) || hasSecondTiming(selected, combinations))
+  if (mayBePace(selected, candidates.durations)) return false;
+  if (mayIncludePauses(selected, page) || hasSecondTiming(selected, combinations)) return false;
+  if (hasGarbledMovingTime(selected, combinations) || hasLikelierDistance(distance, candidates.distances))
     return false;
   return !isDominated(distance, candidates.distances) && !isDominated(duration, candidates.durations);
 }
@@ -152,10 +135,6 @@ function isConfirmed(selected: Combination, { candidates, combinations }: PageAn
 /** A pace checks the distance and the time only together, so one flag covers both. */
 export function findFlag(selected: Combination, page: PageAnalysis): FigureFlag | null {
   if (isOtherSport(selected, page.lines) || isLedByStepCount(selected, page.figures)) return "not-a-run";
-  if (selected.distance.figure.region === "period-totals" || hasSeveralStarts(page.lines))
-    return "several-runs";
-  if (page.candidates.distances.some((distance) => isSecondRun(distance, selected, page)))
-    return "several-runs";
-  if (!isConfirmed(selected, page)) return "unconfirmed";
-  return getDistanceM(selected) > MAX_TYPICAL_DISTANCE_M ? "several-runs" : null;
+  if (showsSeveralRuns(selected, page)) return "several-runs";
+  return isConfirmed(selected, page) ? null : "unconfirmed";
 }

@@ -39,6 +39,20 @@ export function isSameColumn(first: TextFrame, second: TextFrame): boolean {
   );
 }
 
+/** 1 for equal heights, and greater otherwise. */
+export function measureHeightMismatch(first: TextFrame, second: TextFrame): number {
+  return Math.max(first.height / second.height, second.height / first.height);
+}
+
+/** True when `values` rise in equal steps, to within `tolerance` of a step. A lost value doubles a step. */
+export function isEvenlySpaced(values: readonly number[], tolerance: number): boolean {
+  const steps = values.slice(1).map((value, index) => value - (values[index] ?? 0));
+  const smallestStep = Math.min(...steps);
+  const isRegular = (step: number) =>
+    [1, 2].some((multiple) => Math.abs(step / smallestStep - multiple) < tolerance);
+  return smallestStep > 0 && steps.every(isRegular);
+}
+
 /** The part of `frame` between two fractions of its width. */
 export function sliceFrame(frame: TextFrame, startFraction: number, endFraction: number): TextFrame {
   return {

@@ -6,7 +6,6 @@ const DIGITS_BY_LOOKALIKE: Record<string, string> = {
   o: "0",
   I: "1",
   l: "1",
-
   Z: "2",
   S: "5",
   B: "8",
@@ -26,6 +25,8 @@ const WORDED_FIGURE = new RegExp(
 
 /** Lookalikes in a whole number (`l5 May 2O26`). */
 const WHOLE_FIGURE = /\b[\dOIl]{2,4}\b/g;
+/** A leading 1 in a date that has lost its spaces (`l5May2026atl8:17`). */
+const JOINED_LEADING_ONE = /(?<=\b|\dat)[Il](?=\d)/g;
 
 function replaceLookalikes(figure: string): string {
   if (!/\d/.test(figure)) return figure;
@@ -38,6 +39,8 @@ export function normalizeLine(text: string): string {
     .replace(SEPARATED_FIGURE, replaceLookalikes)
     .replace(WORDED_FIGURE, replaceLookalikes)
     .replace(WHOLE_FIGURE, replaceLookalikes)
+    .replace(JOINED_LEADING_ONE, "1")
     .toLowerCase()
-    .replace(/^(\d{1,3}) ?([.,·]) ?(?=\d{1,2} ?(?:k|mi|公里|км|$))/, "$1.");
+    .replace(/(?<=\d[:']\d) (?=\d(?![\d:.,']))/g, "")
+    .replace(/^(\W*\d{1,3}) ?([.,·]) ?(?=\d{1,2} ?(?:k|mi|公里|км|$))/, "$1.");
 }

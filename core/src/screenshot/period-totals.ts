@@ -1,6 +1,13 @@
 // Finds the totals of a week or a month, which agree with their average pace just as one run does.
 import { MONTH_HEADING_PATTERN } from "./date-patterns";
-import { findMinimum, isSameRow, measureVerticalGap } from "./geometry";
+import {
+  findMinimum,
+  getCenterX,
+  isEvenlySpaced,
+  isSameRow,
+  measureHeightMismatch,
+  measureVerticalGap,
+} from "./geometry";
 import type { LabelledToken } from "./labels";
 import type { PageLine } from "./page-line";
 import type { TextFrame } from "./text-line";
@@ -9,6 +16,8 @@ import { PERIOD_PATTERN } from "./vocabulary";
 /** A longer line that mentions a week is a caption. */
 const MAX_HEADING_LENGTH = 32;
 const MIN_WEEKDAY_COUNT = 5;
+const WEEKDAY_SPACING_TOLERANCE = 0.35;
+const MAX_COUNT_HEIGHT_MISMATCH = 1.4;
 /** Multiplies the gap to a distance on the less usual side of a marker. */
 const WRONG_SIDE_FACTOR = 8;
 
@@ -17,24 +26,39 @@ interface PeriodMarker {
   totalsPosition: "above" | "below";
 }
 
-/** In any language, the axis of a weekly chart is a row of short words. */
+/** In any language, the axis of a weekly chart is a row of short words. Misread text is not evenly spaced. */
 function listWeekdayAxes(lines: readonly PageLine[]): PageLine[] {
-  const shortWordLines = lines.filter(({ text }) => /^(?:[^\d\s][^\s]{0,2}(?: |$))+$/.test(text));
-  return shortWordLines.filter(({ frame }) => {
-    const row = shortWordLines.filter((other) => isSameRow(frame, other.frame));
-    return row.flatMap(({ text }) => text.split(" ")).length >= MIN_WEEKDAY_COUNT;
+  const shortWordLines = lines.filter(({ text }) =>
+    /^(?:[a-z\u0100-\u1fff\u3040-\ud7ff]\S{0,2}(?: |$))+$/.test(text),
+  );
+  return shortWordLines.filter(({ text, frame }) => {
+    const centers = shortWordLines
+      .filter((other) => isSameRow(frame, other.frame))
+      .map((other) => getCenterX(other.frame))
+      .sort((first, second) => first - second);
+    const isWholeWeek = text.split(" ").length === 7;
+    return (
+      isWholeWeek ||
+      (centers.length >= MIN_WEEKDAY_COUNT && isEvenlySpaced(centers, WEEKDAY_SPACING_TOLERANCE))
+    );
   });
 }
 
-/** Without a readable label, a count of runs is a small bare number that starts the row of a time in hours. */
+/** Without a readable label, a count of runs is a small bare number at one end of the row of a time in hours. */
 function isRunCount({ role, line, unit, frame }: LabelledToken, tokens: readonly LabelledToken[]): boolean {
   if (unit || !/^\D*\d\d?\D*$/.test(line.text)) return false;
   if (role !== undefined) return role === "run-count";
   const row = tokens.filter((token) => isSameRow(token.frame, frame));
-  const startsRow = row.every(
-    (token) => token.frame.left >= frame.left && token.frame.height < frame.height * 1.5,
+  const startsRow = row.every((token) => token.frame.left >= frame.left);
+  // After a pace it would be a count of achievements, but a run's row rarely has only a distance and a time.
+  const endsShortRow =
+    line.text.length === 1 && row.length === 3 && row.every((token) => token.frame.left <= frame.left);
+  return (
+    /^\d+$/.test(line.text) &&
+    (startsRow || endsShortRow) &&
+    row.every((token) => measureHeightMismatch(token.frame, frame) <= MAX_COUNT_HEIGHT_MISMATCH) &&
+    row.some(({ shape }) => shape.startsWith("hours"))
   );
-  return /^\d+$/.test(line.text) && startsRow && row.some(({ shape }) => shape.startsWith("hours"));
 }
 
 function listMarkers(tokens: readonly LabelledToken[], lines: readonly PageLine[]): PeriodMarker[] {

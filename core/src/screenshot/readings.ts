@@ -16,6 +16,8 @@ export interface Reading {
 }
 
 const HIDDEN_HOURS = [1, 2, 3, 4, 5];
+/** "52m 30s" in a script that the recogniser lacks: each word becomes a few arbitrary characters. */
+const GARBLED_WORDED_TIME = /^(\d\d?)(?:[^\d:.,']\D{0,4}|\d\D{0,2} )([0-5]\d) ?\S{1,3}$/;
 
 function readSeconds(parts: readonly (string | number)[], fidelity: Fidelity, resolution = 1): Reading[] {
   if (parts.slice(1).some((part) => Number(part) >= 60)) return [];
@@ -67,7 +69,7 @@ export function listDistanceReadings({ shape, parts, unit: figureUnit }: Token):
   return readings;
 }
 
-export function listDurationReadings({ shape, parts, unit, prefix }: Token): Reading[] {
+function listDurationValues({ shape, parts, unit, prefix }: Token): Reading[] {
   const [first = "", second = ""] = parts;
   if (unit === "m" && shape === "integer") return readSeconds([first, 0], "repaired", 60);
   const isNumber = shape === "decimal" || shape === "integer";
@@ -95,6 +97,11 @@ export function listDurationReadings({ shape, parts, unit, prefix }: Token): Rea
     case "integer":
       return first.length >= 4 && first.length <= 6 ? readSeconds(splitDigitPairs(first), "repaired") : [];
   }
+}
+
+export function listDurationReadings(token: Token): Reading[] {
+  const worded = token.prefix === "" ? GARBLED_WORDED_TIME.exec(token.line.text) : null;
+  return [...listDurationValues(token), ...(worded ? readSeconds(worded.slice(1), "guessed") : [])];
 }
 
 function listPaceValues({ shape, parts, unit }: Token): Reading[] {

@@ -1,6 +1,12 @@
 // Finds, by position alone where possible, the figures that belong to something other than the run's summary.
 import type { Size } from "../math";
-import { isSameColumn, isSameRow, measureVerticalGap } from "./geometry";
+import {
+  isEvenlySpaced,
+  isSameColumn,
+  isSameRow,
+  measureHeightMismatch,
+  measureVerticalGap,
+} from "./geometry";
 import type { LabelledToken } from "./labels";
 import type { PageLine } from "./page-line";
 import { listPeriodTotals } from "./period-totals";
@@ -26,11 +32,10 @@ export function isInStatusBar(frame: TextFrame, { width, height }: Size): boolea
 }
 
 function isSimilar(first: LabelledToken, second: LabelledToken): boolean {
-  const heightRatio = first.frame.height / second.frame.height;
   return (
     first.shape === second.shape &&
     (first.unit === second.unit || !first.unit || !second.unit) &&
-    Math.max(heightRatio, 1 / heightRatio) <= MAX_SIMILAR_HEIGHT_RATIO
+    measureHeightMismatch(first.frame, second.frame) <= MAX_SIMILAR_HEIGHT_RATIO
   );
 }
 
@@ -90,14 +95,25 @@ function isAxisTick(token: LabelledToken, tokens: readonly LabelledToken[]): boo
     .filter((other) => isSimilar(token, other) && isSameRow(token.frame, other.frame))
     .sort((first, second) => first.frame.left - second.frame.left)
     .map(getOrdinalValue);
-  if (values.length < MIN_SERIES_LENGTH) return false;
-  const steps = values.slice(1).map((value, index) => value - (values[index] ?? 0));
-  const smallestStep = Math.min(...steps);
-  // A step is doubled where a tick was not recognised.
-  const isRegular = (step: number) =>
-    [1, 2].some((multiple) => Math.abs(step / smallestStep - multiple) < 0.1);
   // Rounded ticks are irregular, but a summary rarely has more than three figures in a row.
-  return smallestStep > 0 && (values.length > MIN_SERIES_LENGTH || steps.every(isRegular));
+  const tolerance = values.length > MIN_SERIES_LENGTH ? Infinity : 0.1;
+  return values.length >= MIN_SERIES_LENGTH && isEvenlySpaced(values, tolerance);
+}
+
+/** A pace chart's vertical axis is a column of whole minutes. */
+function isPaceTick(token: LabelledToken, tokens: readonly LabelledToken[]): boolean {
+  const ticks = tokens.filter(
+    ({ parts, shape, unit, frame }) =>
+      shape === token.shape &&
+      shape !== "decimal" &&
+      !unit &&
+      parts.slice(1).join() === "00" &&
+      isSameColumn(frame, token.frame),
+  );
+  return (
+    ticks.includes(token) &&
+    ticks.some((tick) => Math.abs(getOrdinalValue(tick) - getOrdinalValue(token)) === 60)
+  );
 }
 
 export function assignRegions(
@@ -116,7 +132,7 @@ export function assignRegions(
       return "status-bar";
     if (tableCells.has(token)) return "table";
     if (mapMarkers.length > 1 && mapMarkers.includes(token)) return "map";
-    return isAxisTick(token, tokens) ? "axis" : undefined;
+    return isAxisTick(token, tokens) || isPaceTick(token, tokens) ? "axis" : undefined;
   }
 
   const figures = tokens.map((token): Figure => ({ ...token, region: findRegion(token) }));

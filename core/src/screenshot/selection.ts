@@ -7,7 +7,7 @@ import { findMinimum } from "./geometry";
 export const MIN_MOVING_SHARE = 0.75;
 const MIN_PEER_HEIGHT_RATIO = 0.7;
 /** Below this, a figure such as 6'04" is a pace unless the arithmetic says otherwise. */
-const MIN_PRIMED_DURATION_S = 15 * 60;
+export const MAX_RUNNING_PACE_S = 15 * 60;
 
 export type Selection = Combination | { distance?: Candidate; duration?: Candidate; unit?: undefined };
 
@@ -17,7 +17,7 @@ export function isCredible({ figure, fidelity, quantity, isIdentified, value }: 
   if (figure.role === quantity) return true;
   if (figure.role !== undefined && figure.role !== "elapsed") return false;
   if (quantity === "duration")
-    return fidelity === "literal" && (figure.shape !== "primed" || value >= MIN_PRIMED_DURATION_S);
+    return fidelity === "literal" && (figure.shape !== "primed" || value >= MAX_RUNNING_PACE_S);
   return figure.unit !== "m" && (fidelity === "literal" || isIdentified);
 }
 
@@ -28,7 +28,8 @@ function isAcceptable(combination: Combination): boolean {
     const isLiteral = distance.fidelity === "literal" && duration.fidelity === "literal";
     const isOneGroup = [distance, duration].every(({ figure }) => figure.region === rate.figure.region);
     if (isLiteral && isOneGroup && rate.fidelity === "literal" && rate.figure.region !== "axis") return true;
-    if (credibleCount >= (isDoubtful(rate) ? 2 : 1)) return true;
+    // A stray "All" or "Week" can mark part of a summary as totals.
+    if (credibleCount >= (isDoubtful(rate) && rate.figure.region !== "period-totals" ? 2 : 1)) return true;
   }
   return credibleCount === 2 && hasPlausiblePace(combination);
 }
@@ -42,6 +43,7 @@ function preferMovingTime(best: Combination, combinations: readonly Combination[
       ({ distance, duration }) =>
         distance === best.distance &&
         duration.resolution <= resolution &&
+        (duration.figure.shape !== "primed" || figure.shape === "primed") &&
         duration.value >= value * MIN_MOVING_SHARE &&
         (figure.role !== "duration" ||
           duration.figure.role === "duration" ||

@@ -11,8 +11,13 @@ import type { TextFrame } from "./text-line";
 
 /** In multiples of the date's height. */
 const MAX_CLOCK_GAP = 2;
-/** An older date without a year may belong to any year. */
-const MAX_YEARLESS_AGE_DAYS = 21;
+/** An older date may have a misread year or, if it has none, belong to any year. */
+const MAX_AGE_DAYS = { withYear: 365, withoutYear: 21 };
+/** The day of "8/121:24" is 1 or 12, and the letters in "uml5:29" and "7/1s" may be digits. */
+const AMBIGUOUS_DIGITS_PATTERN = /(\D[1-3][0-2]|[il])\d:\d\d|[-/.]\d[bsz]\b/;
+const WEEKDAY_PATTERNS = ["sun", "mon", "tue(s)?", "wed(nes)?", "thu(rs)?", "fri", "sat(ur)?"].map(
+  (stem) => new RegExp(`\\b${stem}(day)?(?![a-z])`),
+);
 
 /** `estimated`: the text has no date. `uncertain`: it has only part of the start, or several readings. */
 export type StartFlag = "estimated" | "uncertain";
@@ -56,11 +61,14 @@ function findClockLine(dateLine: PageLine | undefined, lines: readonly PageLine[
   });
 }
 
-function isDayCertain({ text }: PageLine, date: DateMatch, ageDays: number, time: PictureTime): boolean {
+function isDayCertain({ text }: PageLine, date: DateMatch, day: Date, time: PictureTime): boolean {
   if (date.format === "relative") return time.capturedAtMs !== null;
-  // In "8/121:24" the day is 1 or 12.
-  if (/\D[1-3][0-2]\d:\d\d/.test(text)) return false;
-  return date.days.every(({ year }) => year !== undefined) || ageDays <= MAX_YEARLESS_AGE_DAYS;
+  if (WEEKDAY_PATTERNS.some((pattern, weekday) => pattern.test(text) && weekday !== day.getDay()))
+    return false;
+  if (AMBIGUOUS_DIGITS_PATTERN.test(text)) return false;
+  const hasYear = date.days.every(({ year }) => year !== undefined);
+  const ageDays = differenceInCalendarDays(time.capturedAtMs ?? time.nowMs, day);
+  return ageDays <= MAX_AGE_DAYS[hasYear ? "withYear" : "withoutYear"];
 }
 
 /** `lines` must not include the status bar or the run's own time and pace, which look like times of day. */
@@ -92,8 +100,9 @@ export function readStartTime(
   const isCertain =
     selected !== undefined &&
     clock !== undefined &&
+    !clock.contradictsPeriod &&
     dates.every((other) => differenceInCalendarDays(other.day, day) === 0) &&
-    isDayCertain(selected.line, selected.date, differenceInCalendarDays(reference, day), time) &&
+    isDayCertain(selected.line, selected.date, day, time) &&
     // Beside a date without words, a "pm" in an unrecognised script may have been lost.
     !(clock.dependsOnPeriod && selected.date.format === "numeric") &&
     (clockLine === selected.line || clock.isUnmistakable);

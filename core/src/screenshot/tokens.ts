@@ -44,10 +44,10 @@ const FRACTION = `(?:[.,]\\d{1,2}${CELL_END})?`;
 
 const SHAPE_SOURCES: [TokenShape, string][] = [
   ["hours-minutes-seconds", `${HOURS}(\\d{1,2})${MINUTE_UNIT}(\\d{1,2}) ?(?:${SECOND_WORDS})(?![a-z])`],
-  ["hours-minutes-seconds", `(\\d{1,3})(?:[:'°]|h ?)${SIXTY}[:']${SIXTY}${FRACTION}"?`],
+  ["hours-minutes-seconds", `(\\d{1,3})(?:[:'°]|h ?)${SIXTY}[:'](\\d\\d)${FRACTION}"?`],
   ["hours-minutes-seconds", `(\\d{1,2})[.,]${SIXTY}[.:']${SIXTY}${CELL_END}`],
   ["hours-minutes", `${HOURS}([0-5]?\\d)(?: ?(?:${MINUTE_WORDS})(?![a-z])|$)`],
-  ["minutes-seconds", `(\\d{1,3})${MINUTE_UNIT}([0-5]?\\d)(?: ?(?:${SECOND_WORDS})(?![a-z])|$)`],
+  ["minutes-seconds", `(\\d{1,3})${MINUTE_UNIT}(\\d\\d?)(?: ?(?:${SECOND_WORDS})(?![a-z])|$)`],
   ["stopwatch", `(\\d{1,2}):${SIXTY}[.,]?(\\d\\d)${CELL_END}`],
   ["minutes-seconds", `(\\d{1,4}):${SIXTY}${FRACTION}`],
   ["primed", `(\\d{1,3})(?: ?['"] ?|°)${SIXTY}${FRACTION}["']*`],

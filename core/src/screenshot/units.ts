@@ -4,10 +4,10 @@ import { KM_WORDS, METER_WORDS, MILE_WORDS } from "../runs/unit-words";
 /** `other` is the unit of a figure that the parser does not need, such as calories. */
 export type FigureUnit = "km" | "mi" | "m" | "/km" | "/mi" | "km/h" | "mph" | "other";
 
-const KM = `(?:${KM_WORDS}|krn|kn|knm|km[a-z]|kм|кm)`;
+const KM = `(?:${KM_WORDS}|krn|kn|k[ni]m|«m|km[a-z]|kм|кm)`;
 
 /** The slash is often read as a stroke letter, or lost after "min". */
-const PER = "(?:(?:mins?|мин|分钟|分|분|m)?\\.? ?(?:[/|\\\\]|per |pro )|min ?[il1]?|[il]) ?";
+const PER = "(?:(?:mins?|мин|分钟|分|분|m)?\\.? ?(?:[/|[\\\\]|per |pro )|min ?[il1]?|[il]) ?";
 
 const UNIT_SOURCES: [FigureUnit, string][] = [
   ["km/h", `${KM} ?/ ?(?:hr?|u|t|j|sa|std|ч|小?[时時]|시)|kph|km[il]?h`],

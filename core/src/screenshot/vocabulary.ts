@@ -78,7 +78,7 @@ export const PERIOD_PATTERN = joinPatterns(
 );
 
 export const RUN_PATTERN = joinPatterns(
-  /\brun|jog|treadmill|lauf|course|carrera|corr[ie]|corsa|hardlo|bieg|lopning|kosu|\blari|бег/,
+  /\brun|jog|treadmill|lauf|course|carrera|\bcorr[ie]|corsa|hardlo|bieg|lopning|kosu|\blari|бег/,
   /ラン|跑|러닝|달리기/,
 );
 
@@ -89,4 +89,4 @@ export const OTHER_SPORT_PATTERN = joinPatterns(
 );
 
 /** Miles are in everyday use only where English is. */
-export const ENGLISH_PATTERN = /\b(time|pace|distance|duration|calories|run|avg)\b/;
+export const ENGLISH_PATTERN = /\b(time|pace|distance|duration|calories|run|avg)\b|\d ?at ?\d|\d ?[ap]m\b/;

@@ -18,7 +18,7 @@ describe("notations", () => {
     ["10,00 km | 52m 30s | 5'15\"", 10_000, 3150],
     ["11.82KM | 1:02:03 | 5’15’’/KM", 11_820, 3723],
     ["11.90 km | 1h 2m | 5:15 /km", 11_900, 3720],
-    ["32.41 km | 4:34'24 | 08'28 /km", 32_410, 16_464],
+    ["Run | 32.41 km | 4:34'24 | 08'28 /km", 32_410, 16_464],
     ["6.21 mi | 00:52:30 | 8:27 min/mi", 9994, 3150],
     ["800 m | 03:20 | 4:10 /km", 800, 200],
     ["5,020 m | 26:41 | 5:19 /km", 5020, 1601],
@@ -27,6 +27,7 @@ describe("notations", () => {
     ["10.00公里 | 52分30秒 | 5分15秒/公里", 10_000, 3150],
     ["10,00 км | 52 мин 30 с | 5:15 /км", 10_000, 3150],
     ["１０．００㎞ | ５２：３０ | ５′１５″", 10_000, 3150],
+    ["10.00 กม. | 52น. 30วิ | 5:15 /กม.", 10_000, 3150],
     ["10 km | 52:30 | 5:15 /km", 10_000, 3150],
     ["I ran 10.00 km in 52:30 at 5:15/km", 10_000, 3150],
   ])("reads %j", (row, distanceM, durationS) => {
@@ -40,6 +41,7 @@ describe("notations", () => {
     "1000 km | 52:30 | 5:15 /km",
     '10. 00 kn | 52 : 30 | 515"',
     "10.00 km | S2:30 | 15:15/kn",
+    "= 10. 00km | 52:30 | 5'1 5\"",
   ])("recovers from the slips in %j", (row) => {
     expect(parseRows([row])).toMatchObject(createUnflagged(10_000, 3150));
   });
@@ -47,6 +49,10 @@ describe("notations", () => {
   test("takes the unit from the label", () => {
     const reading = parseRows(["Distance (mi) | Time | Pace", "6.21 | 52:30 | 8:27"]);
     expect(reading).toMatchObject({ ...createUnflagged(9994, 3150), unit: "mi" });
+  });
+
+  test.each(["6.21«m | 52:30 | 8:27", "6.21 kim | 52:30 | 8:27"])("reads the misspelt unit in %j", (row) => {
+    expect(parseRows([row], { preferredUnit: "mi" })).toMatchObject(createUnflagged(6210, 3150));
   });
 
   test("does not take a brand name for miles", () => {
@@ -65,9 +71,36 @@ describe("misleading figures", () => {
     ["a record", ["Fastest 5.00 km 25:00 5:00 /km"]],
     ["a lap table", ["1 | 2.00 | 10:20 | 5'10\"", "2 | 2.00 | 10:40 | 5'20\"", "3 | 2.00 | 10:30 | 5'15\""]],
     ["weekly totals", ["This week", "32.50 km | 3:02:00 | 5:36 /km"]],
+    ["a label that was misread as digits", ["# 14021 57"]],
+    ["totals that end with a count of runs", ["32.50 km | 3:02:00 | 4"]],
+    ["elapsed time in larger type", ["Elapsed Time", "# 58:10"]],
     ["chart axes", ["0:00 | 10:00 | 20:00 | 30:00", "2.0 | 4.0 | 6.0", "5:00"]],
   ])("ignores %s", (_description, rows) => {
     expect(parseRows([...rows, SUMMARY])).toMatchObject(createUnflagged(10_000, 3150));
+  });
+
+  test("does not take misread labels for the weekdays under a chart", () => {
+    expect(parseRows([SUMMARY, "he a | el ak | ha mo"])).toMatchObject(createUnflagged(10_000, 3150));
+  });
+
+  test("does not take a 5 km record in miles for a second run", () => {
+    const reading = parseRows(["# 6.21 mi", "52:30 | 8:27 /mi", "3.11 mi | 25:00 | 8:02 /mi"]);
+    expect(reading).toMatchObject(createUnflagged(9994, 3150));
+  });
+
+  test("does not take the time of a long record for the moving time", () => {
+    const reading = parseRows(["# 10.00 km", "52:30 | 5:15 /km", "9 km | 46:30 | 5:10 /km"]);
+    expect(reading).toMatchObject(createUnflagged(10_000, 3150));
+  });
+
+  test("does not take a fast run for a ride when it has a pace beside its speed", () => {
+    const reading = parseRows(["10.00 km | 35:00 | 3:30", "Speed", "17.1 km/h"]);
+    expect(reading).toMatchObject(createUnflagged(10_000, 2100));
+  });
+
+  test("does not take a long run with a title for totals", () => {
+    const reading = parseRows(["Morning Run", "32.50 km | 3:02:00 | 5:36 /km"]);
+    expect(reading).toMatchObject(createUnflagged(32_500, 10_920));
   });
 
   test("never fills the time from the status bar's clock", () => {
@@ -98,6 +131,44 @@ describe("flags", () => {
     ["an unlabelled count of runs", ["# 32.50 km", "12 | 5'36\" | 3:02:00"], "several-runs"],
     ["a month's heading", ["September 2026", "32.50 km | 3:02:00 | 5:36 /km"], "several-runs"],
     ["two times with a pace each", [SUMMARY, "52:00 | 5:12 /km"], "unconfirmed"],
+    ["totals without a heading", ["32.50 km | 3:02:00 | 5:36 /km"], "several-runs"],
+    ["two runs at one pace", ["# 10.00 km", "52:30 | 5:15 /km", "6.20 | 32:33"], "several-runs"],
+    ["two runs of almost one length", [SUMMARY, "10.01 km"], "several-runs"],
+    ["a second run without its distance", [SUMMARY, "1:39:16 | 6:31 /km"], "several-runs"],
+    ["a second labelled distance", ["Distance", "1.0 km", "# 10.00 km", "52:30 | 5:15 /km"], "several-runs"],
+    [
+      "a list of runs",
+      [
+        "11.82 km | 1:02:03 | 5:15 /km",
+        "# Earlier",
+        "# Outdoors",
+        "# Road",
+        "6.03 km | 39:16",
+        "4.10 km | 25:02",
+        "7.45 km | 41:50",
+      ],
+      "several-runs",
+    ],
+    [
+      "three starts on one day",
+      ["2027-01-03 07:05", SUMMARY, "2027-01-03 12:10", "2027-01-03 19:30"],
+      "several-runs",
+    ],
+    ["a pace that is an axis tick", ["10.00 km | 50:00", "4'00\"", "5'00\"", "6'00\""], "unconfirmed"],
+    ["another distance as the headline", ["# 5.46", "Calories", SUMMARY], "unconfirmed"],
+    ["metres beside a garbled distance", ["840 m | 6:53 | 8:12 /km", "37 km"], "unconfirmed"],
+    ["a moving time without its colon", ["10.00 km | 5226 | 5:15 /km", "52:30"], "unconfirmed"],
+    [
+      "a shorter labelled time",
+      ["Distance | Total Time | Pace", SUMMARY, "Duration", "50:10"],
+      "unconfirmed",
+    ],
+    ["a time that may be a pace", ["1.1 km | 5'30\" | 4:39"], "unconfirmed"],
+    [
+      "a ride's Portuguese labels",
+      ["Pedalada", "8,00 km | 26:40 | 18,0 km/h", "Tempo decorrido"],
+      "not-a-run",
+    ],
     ["a ride's speed", ["24.54 km | 48:57 | 30.1 km/h"], "not-a-run"],
     ["a walk's title", ["Outdoor Walk", "5.20 km | 49:24 | 9:30 /km"], "not-a-run"],
     ["a day's steps", ["# 14,578", SUMMARY], "not-a-run"],
@@ -108,6 +179,25 @@ describe("flags", () => {
   test("flags a distance that could be kilometres or miles", () => {
     const reading = parseRows(["Distance | Time | Pace", "6.21 | 52:30 | 8:27"]);
     expect(reading).toMatchObject({ distanceM: { flag: "unit-unknown" }, durationS: { flag: null } });
+  });
+
+  test.each(["52u. 303%", "524 30%"])("reads and flags %j, a time in an unrecognised script", (time) => {
+    const { durationS } = parseRows([`10.00 km | ${time} | 5:15 /km`]);
+    expect(durationS).toMatchObject({ value: 3150, flag: "unconfirmed" });
+  });
+
+  test.each(["0:52:91", "52 min 91 s"])("leaves %j blank instead of dropping its seconds", (time) => {
+    expect(parseRows([`10.00 km | ${time} | 5:15 /km`]).durationS.value).toBeNull();
+  });
+
+  test("keeps a distance that a stray heading marks as a total when the pace fits it", () => {
+    const { distanceM } = parseRows(["00:52:30", "All", "10.00 km | 5:15 /km"]);
+    expect(distanceM).toMatchObject({ value: 10_000, flag: "several-runs" });
+  });
+
+  test("flags the unit when only the date shows that the app is in English", () => {
+    const reading = parseRows(["January 3, 2027 at 7:05 PM", "6.21 | 42:45 | 6:53"]);
+    expect(reading.distanceM.flag).toBe("unit-unknown");
   });
 
   test("leaves a missing time blank instead of deriving it from the pace", () => {
