@@ -1,14 +1,25 @@
 // Offline text recognition with tesseract.js, returning lines in the shape that ML Kit gives.
 import { createRequire } from "node:module";
 import path from "node:path";
-import { isSameRow, measureHorizontalGap } from "@kilosnap/core/screenshot/geometry";
-import type { TextLine } from "@kilosnap/core/screenshot/text-line";
-import sharp from "sharp";
-import { createWorker, OEM, PSM, type Word } from "tesseract.js";
-import { preparePicture } from "./prepare-picture";
+import {
+  getCenterX,
+  isSameRow,
+  measureHeightMismatch,
+  measureHorizontalGap,
+} from "@kilosnap/core/screenshot/geometry";
+import type { TextFrame, TextLine } from "@kilosnap/core/screenshot/text-line";
+import { createWorker, OEM, PSM, type Worker } from "tesseract.js";
+import { detectText, getBoundingFrame, type TextRegion } from "./detect-text";
+import { decodePicture, drawRegion } from "./prepare-picture";
 
 const DATA_PACKAGE_PATH = createRequire(import.meta.url).resolve("@tesseract.js-data/eng/package.json");
-const MIN_CONFIDENCE = 25;
+/** An icon is readily read as a short number, whereas the parser checks a figure against the pace. */
+const MIN_CONFIDENCE = { shortNumber: 85, figure: 10, other: 40 };
+/** A line with digits and a lower confidence is read again at another threshold. */
+const FINAL_CONFIDENCE = 85;
+/** One horizontal scale per attempt, so that a retry does not repeat the same misreading. */
+const ATTEMPT_STRETCHES = [1, 0.8, 1.25];
+const MAX_REGION_COUNT = 90;
 /** In multiples of the text height: a wider gap separates two cells. */
 const MAX_WORD_GAP = 1;
 
@@ -19,43 +30,83 @@ interface ScoredLine extends TextLine {
 
 export type Recognizer = Awaited<ReturnType<typeof createRecognizer>>;
 
-function splitIntoCells(words: readonly Word[]): Word[][] {
-  const cells: Word[][] = [];
+/** A ring or a card around a line is not the same text. */
+function isSameText(first: TextFrame, second: TextFrame): boolean {
+  const overlap = -measureHorizontalGap(first, second) / Math.min(first.width, second.width);
+  return isSameRow(first, second) && overlap > 0.4 && measureHeightMismatch(first, second) < 5;
+}
+
+function joinWords(words: readonly ScoredLine[], textHeight: number): ScoredLine[] {
+  const cells: ScoredLine[][] = [];
   for (const word of words) {
     const cell = cells.at(-1);
-    const previous = cell?.at(-1)?.bbox;
-    const isAdjacent = previous && word.bbox.x0 - previous.x1 <= (previous.y1 - previous.y0) * MAX_WORD_GAP;
-    if (cell && isAdjacent) cell.push(word);
+    if (cell?.some(({ frame }) => measureHorizontalGap(frame, word.frame) <= textHeight * MAX_WORD_GAP))
+      cell.push(word);
     else cells.push([word]);
   }
-  return cells;
+  return cells.map((cell) => ({
+    text: cell.map(({ text }) => text).join(" "),
+    frame: getBoundingFrame(cell.map(({ frame }) => frame)),
+    confidence: cell.reduce((sum, { confidence }) => sum + confidence, 0) / cell.length,
+  }));
 }
 
-function createLine(words: readonly Word[], scale: number): ScoredLine {
-  const left = Math.min(...words.map(({ bbox }) => bbox.x0)) * scale;
-  const top = Math.min(...words.map(({ bbox }) => bbox.y0)) * scale;
-  const width = Math.max(...words.map(({ bbox }) => bbox.x1)) * scale - left;
-  const height = Math.max(...words.map(({ bbox }) => bbox.y1)) * scale - top;
-  return {
-    text: words.map((word) => word.text).join(" "),
-    frame: { left, top, width, height },
-    confidence: words.reduce((sum, word) => sum + word.confidence, 0) / words.length,
-  };
+async function readRegion(worker: Worker, region: TextRegion, stretch: number): Promise<ScoredLine[]> {
+  const { png, getImageX } = await drawRegion(region, stretch);
+  const { data } = await worker.recognize(png, {}, { blocks: true, text: false });
+  const words = (data.blocks ?? [])
+    .flatMap((block) => block.paragraphs)
+    .flatMap((paragraph) => paragraph.lines)
+    .flatMap((line) => line.words)
+    .flatMap(({ text, confidence, bbox }) => {
+      const components = region.components.filter(
+        (component) =>
+          getCenterX(component) >= getImageX(bbox.x0) && getCenterX(component) <= getImageX(bbox.x1),
+      );
+      return components.length > 0 ? { text, confidence, frame: getBoundingFrame(components) } : [];
+    });
+  return joinWords(words, region.textHeight);
 }
 
-/** Where passes overlap, keeps the reading that is the most confident over the most width. */
-function mergePasses(lines: readonly ScoredLine[]): TextLine[] {
+async function readRegions(worker: Worker, regions: readonly TextRegion[]): Promise<ScoredLine[]> {
+  const attempts: { frame: TextFrame; lines: ScoredLine[]; isFinal: boolean }[] = [];
+  for (const region of regions) {
+    const earlierAttempts = attempts.filter(({ frame }) => isSameText(frame, region.frame));
+    const stretch = ATTEMPT_STRETCHES[earlierAttempts.length];
+    if (stretch === undefined || earlierAttempts.some(({ isFinal }) => isFinal)) continue;
+    const lines = await readRegion(worker, region, stretch);
+    const isFinal =
+      lines.length > 0 &&
+      lines.every(
+        ({ text, confidence }) => confidence >= (/\d/.test(text) ? FINAL_CONFIDENCE : MIN_CONFIDENCE.other),
+      );
+    attempts.push({ frame: region.frame, lines, isFinal });
+    if (attempts.length === MAX_REGION_COUNT) break;
+  }
+  return attempts.flatMap(({ lines }) => lines);
+}
+
+function isConfident({ text, confidence }: ScoredLine): boolean {
+  if (/\d[:.,']\d\d/.test(text)) return confidence >= MIN_CONFIDENCE.figure;
+  return confidence >= MIN_CONFIDENCE[text.length <= 2 && /\d/.test(text) ? "shortNumber" : "other"];
+}
+
+/** Where attempts overlap, keeps the reading that is the most confident over the most width. */
+function mergeAttempts(lines: readonly ScoredLine[]): TextLine[] {
   const getWeight = ({ confidence, frame }: ScoredLine) => confidence * Math.sqrt(frame.width);
   const merged: TextLine[] = [];
-  for (const { text, frame, confidence } of lines.toSorted(
-    (first, second) => getWeight(second) - getWeight(first),
-  )) {
-    const isCovered = merged.some(
-      (other) => isSameRow(frame, other.frame) && measureHorizontalGap(frame, other.frame) < 0,
-    );
-    if (!isCovered && confidence >= MIN_CONFIDENCE) merged.push({ text, frame });
+  for (const line of lines.toSorted((first, second) => getWeight(second) - getWeight(first))) {
+    const isCovered = merged.some(({ frame }) => isSameText(frame, line.frame));
+    if (!isCovered && isConfident(line)) merged.push(line);
   }
   return merged;
+}
+
+function scaleLine({ text, frame: { left, top, width, height } }: TextLine, scale: number): TextLine {
+  return {
+    text,
+    frame: { left: left * scale, top: top * scale, width: width * scale, height: height * scale },
+  };
 }
 
 export async function createRecognizer() {
@@ -64,24 +115,17 @@ export async function createRecognizer() {
     cacheMethod: "none",
   });
   await worker.setParameters({
-    tessedit_pageseg_mode: PSM.SPARSE_TEXT,
+    tessedit_pageseg_mode: PSM.RAW_LINE,
+    tessedit_do_invert: "0",
     user_defined_dpi: "300",
     debug_file: "/dev/null",
   });
 
   return {
     async readPicture(picture: Buffer) {
-      const { width, height } = (await sharp(picture).metadata()).autoOrient;
-      const lines: ScoredLine[] = [];
-      for (const prepared of await preparePicture(picture)) {
-        const { data } = await worker.recognize(prepared.png, {}, { blocks: true, text: false });
-        const cells = (data.blocks ?? [])
-          .flatMap((block) => block.paragraphs)
-          .flatMap((paragraph) => paragraph.lines)
-          .flatMap((line) => splitIntoCells(line.words));
-        lines.push(...cells.map((words) => createLine(words, width / prepared.width)));
-      }
-      return { width, height, lines: mergePasses(lines) };
+      const { size, image } = await decodePicture(picture);
+      const lines = mergeAttempts(await readRegions(worker, detectText(image)));
+      return { ...size, lines: lines.map((line) => scaleLine(line, size.width / image.width)) };
     },
     terminate: () => worker.terminate(),
   };
