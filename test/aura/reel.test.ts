@@ -54,9 +54,9 @@ function listSceneFrames(sceneIndex: number) {
   return reel.frames.filter((frame) => frame.sceneIndex === sceneIndex);
 }
 
-/** Nothing in the generated scene is violet. */
+/** Bright, saturated violet. The white sole blurred against the dusk sky is only pale violet. */
 function isGlow([red, green, blue]: Rgb): boolean {
-  return blue > 200 && red > green + 20 && blue > red;
+  return blue > 200 && blue > green + 80 && red > green + 20;
 }
 
 function isShoeUpper([red, green, blue]: Rgb): boolean {

@@ -90,4 +90,11 @@ describe("the stats", () => {
 
     expect(moved.getPosition(0).y).toBeGreaterThan(1100 + 120);
   });
+
+  test("shrink to fit between a low shoe and the bottom edge", () => {
+    const moved = moveStatsClear(layer, { center: { x: 500, y: 1420 }, length: 260 });
+
+    expect(moved.getPosition(0).y).toBeGreaterThan(1420 + 130);
+    expect(moved.getPosition(0).y + moved.size.height).toBeLessThan(1920);
+  });
 });
