@@ -19,3 +19,9 @@ export function clamp(value: number, minimum: number, maximum: number): number {
 export function lerp(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
+
+/** Avoids `Math.hypot`, which is several times slower in the tracker's inner loops. */
+export function getDistance(from: Point, to: Point): number {
+  "worklet";
+  return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
+}

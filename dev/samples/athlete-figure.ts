@@ -1,6 +1,6 @@
 // Paints an athlete's skeleton as a shaded, clothed figure that the pose models recognise as a person.
-import type { Point } from "@kilosnap/core/math";
-import { lerpPoint, measureAngle, measureDistance } from "@kilosnap/server/vision/pose/body";
+import { getDistance, type Point } from "@kilosnap/core/math";
+import { lerpPoint, measureAngle } from "@kilosnap/server/vision/pose/body";
 import type { SKRSContext2D } from "@napi-rs/canvas";
 import type { AthleteSide, AthleteSkeleton } from "./athlete-motion";
 
@@ -17,7 +17,7 @@ type LimbPainter = (from: Point, to: Point, radii: readonly number[], material: 
 
 function createLimbPainter(context: SKRSContext2D, stature: number): LimbPainter {
   return (from, to, radii, [lit, shaded]) => {
-    const length = measureDistance(from, to) / stature;
+    const length = getDistance(from, to) / stature;
     const maxRadius = Math.max(...radii);
     const outline = radii.map((radius, index) => ({ x: (length * index) / (radii.length - 1), radius }));
     context.save();

@@ -22,11 +22,6 @@ export const files: FileStore = {
   importFile: async (sourceUri, path) => writeBlob(getDocumentKey(path), await fetchBlob(sourceUri)),
   deletePath: (path) => deleteBlobs([getDocumentKey(path), ...listBlobKeys(getDocumentKey(`${path}/`))]),
   deleteTemporaryFile: async (uri) => revokeTemporaryUrl(uri),
-  async listFiles(directoryPath) {
-    const prefix = getDocumentKey(`${directoryPath}/`);
-    const directKeys = listBlobKeys(prefix).filter((key) => !key.includes("/", prefix.length));
-    return directKeys.map((key) => key.slice(DOCUMENTS_PREFIX.length));
-  },
   getByteCount: async (path) => getBlob(getDocumentKey(path)).size,
   async readBytes(path, offset, length) {
     const slice = getBlob(getDocumentKey(path)).slice(offset, offset + length);

@@ -43,12 +43,6 @@ export const files: FileStore = {
     }
   },
 
-  async listFiles(directoryPath) {
-    const directory = new Directory(Paths.document, directoryPath);
-    const entries = directory.exists ? directory.list() : [];
-    return entries.filter((entry) => entry instanceof File).map((file) => `${directoryPath}/${file.name}`);
-  },
-
   async getByteCount(path) {
     const file = getDocumentFile(path);
     if (!file.exists) throw new Error(`No file at path=${path}`);

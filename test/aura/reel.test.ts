@@ -1,13 +1,12 @@
 // Renders one Shoe Aura reel from a generated throw and checks its decoded frames and sound.
 import path from "node:path";
-import type { Point } from "@kilosnap/core/math";
+import { getDistance, type Point } from "@kilosnap/core/math";
 import { REEL_FORMAT } from "@kilosnap/core/reels/limits";
 import { SAMPLE_RATE } from "@kilosnap/server/render/audio";
 import type { Frame } from "@kilosnap/server/render/frames";
 import { getCropRectangle, mapToOutput } from "@kilosnap/server/render/framing";
 import { countSceneFrames, getSourceTime } from "@kilosnap/server/render/timing";
 import { planAuraClip } from "@kilosnap/server/templates/aura/aura";
-import { getDistance } from "@kilosnap/server/vision/throw/similarity";
 import { beforeAll, expect, test } from "vitest";
 import { locateShoe } from "../../bench/aura/draw-shoe";
 import { writeThrowClip } from "../../bench/aura/throw-clip";

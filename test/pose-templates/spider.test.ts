@@ -1,9 +1,9 @@
 // Spider Shot, checked on the decoded frames of its reel.
 import type { ReelScene } from "@kilosnap/core/api/jobs";
-import type { Point } from "@kilosnap/core/math";
+import { getDistance, type Point } from "@kilosnap/core/math";
 import type { Frame } from "@kilosnap/server/render/frames";
 import { convertToFrames } from "@kilosnap/server/render/timing";
-import { measureAngle, measureDistance } from "@kilosnap/server/vision/pose/body";
+import { measureAngle } from "@kilosnap/server/vision/pose/body";
 import { beforeAll, describe, expect, test } from "vitest";
 import { type AthleteSkeleton, getAthleteSkeleton } from "../../dev/samples/athlete-motion";
 import { getItem, measureDifference } from "../../server/test/support/decode";
@@ -57,9 +57,7 @@ describe.each(["near", "far"] as const)("the %s hand's web", (sideName) => {
 
   test("points along the arm", () => {
     const { fingertip, wrist, elbow } = skeleton[sideName];
-    const nearPixels = webPixels.filter(
-      (point) => measureDistance(fingertip, point) < 0.2 * skeleton.stature,
-    );
+    const nearPixels = webPixels.filter((point) => getDistance(fingertip, point) < 0.2 * skeleton.stature);
 
     const webAngle = measureAngle(wrist, getCentroid(nearPixels));
 

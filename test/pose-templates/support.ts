@@ -1,10 +1,9 @@
 // Generated athlete clips, and pixel measurements of the reels made from them.
 import { randomUUID } from "node:crypto";
 import path from "node:path";
-import type { Point } from "@kilosnap/core/math";
+import { getDistance, type Point } from "@kilosnap/core/math";
 import { ALL_OVERLAY_FIELDS } from "@kilosnap/core/overlay/options";
 import type { Frame } from "@kilosnap/server/render/frames";
-import { measureDistance } from "@kilosnap/server/vision/pose/body";
 import { type AthleteClipOptions, writeAthleteClip } from "../../dev/samples/athlete-clip";
 import { decodeFrames, type Rgb } from "../../server/test/support/decode";
 import { createRunStats, type ReelInput } from "../../server/test/support/reels";
@@ -55,5 +54,5 @@ export function getCentroid(points: readonly Point[]): Point {
 }
 
 export function measureNearestDistance(from: Point, points: readonly Point[]): number {
-  return points.reduce((nearest, point) => Math.min(nearest, measureDistance(from, point)), Infinity);
+  return points.reduce((nearest, point) => Math.min(nearest, getDistance(from, point)), Infinity);
 }

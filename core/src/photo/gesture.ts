@@ -1,7 +1,7 @@
 // Interprets the touches on the editor's canvas as a drag, pinch or rotation. Runs on the UI thread.
-import type { Point } from "../math";
+import { getDistance, type Point } from "../math";
 import type { Composition } from "./composition";
-import { getDistance, isOnHandle, isOnOverlay, type CanvasGeometry } from "./hit-test";
+import { isOnHandle, isOnOverlay, type CanvasGeometry } from "./hit-test";
 import { moveOverlay, movePhoto, snapToCenterLines, type Motion } from "./manipulation";
 import { getOverlayCenter, type Placement } from "./placement";
 

@@ -1,5 +1,5 @@
 // Decides what a touch on the editor's canvas takes hold of. Runs on the UI thread.
-import { clamp, type Point, type Size } from "../math";
+import { clamp, getDistance, type Point, type Size } from "../math";
 import { getOverlayCenter, getSceneScale, rotatePoint, type Placement } from "./placement";
 
 export interface CanvasGeometry {
@@ -15,11 +15,6 @@ export const HANDLE_RADIUS = 14;
 const MIN_TOUCH_RADIUS = 22;
 /** Past this fraction of the frame, the handle moves to the overlay's opposite side. */
 const HANDLE_FLIP_FRACTION = 0.75;
-
-export function getDistance(from: Point, to: Point): number {
-  "worklet";
-  return Math.hypot(to.x - from.x, to.y - from.y);
-}
 
 /** The handle sits on a corner of the overlay and never leaves the frame. */
 export function getHandlePosition(placement: Placement, { frameSize, sceneSize }: CanvasGeometry): Point {

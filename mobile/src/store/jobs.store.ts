@@ -20,7 +20,6 @@ const jobStageSchema = z.discriminatedUnion("name", [
   z.object({ name: z.literal("saved") }),
   z.object({ name: z.literal("failed"), failure: jobFailureSchema }),
 ]);
-export type JobStage = z.infer<typeof jobStageSchema>;
 
 const jobSchema = z.object({
   request: jobRequestSchema,

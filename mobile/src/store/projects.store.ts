@@ -4,9 +4,7 @@ import { projectSchema, type PhotoProject, type Project, type ReelProject } from
 import { createRecordStore } from "./record-store";
 import { sortNewestFirst } from "./sort";
 
-export const PROJECT_FORMAT = { name: "project", version: 1, schema: projectSchema };
-
-export const projectStore = createRecordStore(PROJECT_FORMAT);
+export const projectStore = createRecordStore({ name: "project", version: 1, schema: projectSchema });
 
 function selectReelProject(project: Project | undefined): ReelProject | undefined {
   return project?.type === "photo" ? undefined : project;

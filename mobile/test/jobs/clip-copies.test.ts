@@ -1,5 +1,6 @@
 // Copying clips into their project.
 import { beforeEach, expect, jest, test } from "@jest/globals";
+import { Directory, Paths } from "expo-file-system";
 import { REEL_LIMITS } from "@kilosnap/core/reels/limits";
 import { createClipFromFile, ensureClipCopies, getClipUri } from "../../src/services/clips/clip.service";
 import { saveProject } from "../../src/services/project.service";
@@ -23,7 +24,11 @@ beforeEach(async () => {
 
 const copyClips = (options = {}) => ensureClipCopies(fixture.adapters, fixture.project.id, options);
 const getClips = () => getReelProject(fixture.project.id)?.edit.clips ?? [];
-const listProjectFiles = () => fixture.files.listFiles(`projects/${fixture.project.id}`);
+
+function listProjectFiles(): string[] {
+  const directory = new Directory(Paths.document, "projects", fixture.project.id);
+  return directory.exists ? directory.list().map((file) => file.name) : [];
+}
 const saveClips = (clips: Clip[]) =>
   saveProject({ ...fixture.project, edit: { ...fixture.project.edit, clips } });
 
@@ -66,13 +71,13 @@ test("a trim that is made during compression is kept", async () => {
 test("the copy of a clip that is removed during compression is deleted", async () => {
   runDuringFirstCompression(() => saveClips(getClips().slice(1)));
   await copyClips();
-  expect(await listProjectFiles()).toHaveLength(2);
+  expect(listProjectFiles()).toHaveLength(2);
 });
 
 test("a project that is deleted during compression stays deleted", async () => {
   runDuringFirstCompression(() => projectStore.deleteRecord(fixture.project.id));
   await copyClips();
-  expect([getReelProject(fixture.project.id), await listProjectFiles()]).toEqual([undefined, []]);
+  expect([getReelProject(fixture.project.id), listProjectFiles()]).toEqual([undefined, []]);
 });
 
 test("an abort stops before the next clip", async () => {
@@ -96,7 +101,7 @@ test("a video that the library cannot supply fails by name, and a retry continue
 test("a copy whose metadata cannot be blanked is deleted", async () => {
   fixture.videoProcessor.compressVideo.mockResolvedValueOnce(writeTemporaryFile("not a video"));
   await expect(copyClips()).rejects.toMatchObject({ code: "clip_unreadable" });
-  expect(await listProjectFiles()).toEqual([]);
+  expect(listProjectFiles()).toEqual([]);
 });
 
 test("a copy over 200 MB is refused", async () => {
@@ -122,5 +127,5 @@ test("a clip over 60 s is refused before compression", async () => {
 
 test("a picked file is copied at once", async () => {
   const clip = await createClipFromFile(fixture.adapters, fixture.project.id, PICKED_FILE);
-  expect(await listProjectFiles()).toEqual([`projects/${fixture.project.id}/${clip.fileName}`]);
+  expect(listProjectFiles()).toEqual([clip.fileName]);
 });

@@ -10,8 +10,6 @@ export interface FileStore {
   deletePath(path: string): Promise<void>;
   /** Removes a cache file that a picker, the camera, a capture or the compressor produced. */
   deleteTemporaryFile(uri: string): Promise<void>;
-  /** Paths of the files directly inside `directoryPath`; [] when it does not exist. */
-  listFiles(directoryPath: string): Promise<string[]>;
   getByteCount(path: string): Promise<number>;
   /** Returns fewer than `length` bytes at the end of the file. */
   readBytes(path: string, offset: number, length: number): Promise<Uint8Array>;

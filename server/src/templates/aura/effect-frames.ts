@@ -1,8 +1,7 @@
 // Works out, for each output frame, where the shoe and its trail are and how strongly the aura burns.
-import { clamp, lerp, type Point, type Size } from "@kilosnap/core/math";
+import { clamp, getDistance, lerp, type Point, type Size } from "@kilosnap/core/math";
 import { REEL_FORMAT } from "@kilosnap/core/reels/limits";
 import { FRAME_CENTER, getCropRectangle, mapToOutput } from "../../render/framing";
-import { getDistance } from "../../vision/throw/similarity";
 import type { ShoeCutout, TrackedThrow } from "../../vision/throw/tracked-throw";
 import { smoothstep } from "./easing";
 import { planCropCenters } from "./follow-crop";

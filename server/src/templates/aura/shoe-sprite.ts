@@ -1,8 +1,7 @@
 // Redraws the filmed shoe undimmed, between source frames, with a bright rim along its outline.
-import { lerp, type Size } from "@kilosnap/core/math";
+import { getDistance, lerp, type Size } from "@kilosnap/core/math";
 import { type Canvas, createCanvas, ImageData, type SKRSContext2D } from "@napi-rs/canvas";
 import { blurPlane, createPlane, type Plane } from "../../vision/throw/plane";
-import { getDistance } from "../../vision/throw/similarity";
 import type { ShoeCutout } from "../../vision/throw/tracked-throw";
 import { smoothstep } from "./easing";
 import { type EffectFrame, getGrade } from "./effect-frames";

@@ -1,8 +1,7 @@
 // Draws the sparks that the burning shoe sheds. Each is a function of its birth frame, so frames are independent.
-import { lerp, type Point } from "@kilosnap/core/math";
+import { getDistance, lerp, type Point } from "@kilosnap/core/math";
 import { createRandom } from "@kilosnap/core/random";
 import type { SKRSContext2D } from "@napi-rs/canvas";
-import { getDistance } from "../../vision/throw/similarity";
 import { smoothstep } from "./easing";
 import type { EffectFrame } from "./effect-frames";
 import type { Palette } from "./palette";

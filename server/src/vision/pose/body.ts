@@ -6,10 +6,6 @@ const MIN_VISIBILITY = 0.5;
 /** A pose's region is this many times as tall as the person standing upright. */
 const REGION_SIDE_PER_STATURE = 1.35;
 
-export function measureDistance(from: Point, to: Point): number {
-  return Math.hypot(to.x - from.x, to.y - from.y);
-}
-
 /** Clockwise from the positive x axis, in radians. */
 export function measureAngle(from: Point, to: Point): number {
   return Math.atan2(to.y - from.y, to.x - from.x);

@@ -1,8 +1,8 @@
 // Fits a pose to the body near a region. Runs on a worker thread.
+import { getDistance } from "@kilosnap/core/math";
 import type { RgbImage } from "../image";
 import { estimatePose, type Pose, type PoseModelVariant } from "../models/pose-landmarker";
 import type { Region } from "../models/region";
-import { measureDistance } from "./body";
 
 interface FitPoseInput {
   image: RgbImage;
@@ -16,7 +16,7 @@ const MAX_ROTATION_CHANGE = 0.6;
 
 function isRegionAligned(region: Region, bodyRegion: Region): boolean {
   return (
-    measureDistance(region.center, bodyRegion.center) < MAX_SHIFT_PER_SIDE * region.width &&
+    getDistance(region.center, bodyRegion.center) < MAX_SHIFT_PER_SIDE * region.width &&
     Math.abs(Math.log(bodyRegion.width / region.width)) < MAX_LOG_SCALE_CHANGE &&
     Math.cos(bodyRegion.rotation - region.rotation) > Math.cos(MAX_ROTATION_CHANGE)
   );

@@ -1,7 +1,7 @@
 // Finds the Web Shooter gesture in a person's poses: an arm held out in one direction.
-import { clamp, type Point, type Rectangle } from "@kilosnap/core/math";
+import { clamp, getDistance, type Point, type Rectangle } from "@kilosnap/core/math";
 import type { Pose } from "../models/pose-landmarker";
-import { getHipCenter, getStature, measureDistance } from "./body";
+import { getHipCenter, getStature } from "./body";
 import { type Hand, listVisibleHands } from "./hands";
 import { selectBest } from "./select-best";
 import type { PoseSample, PoseTrack } from "./track";
@@ -34,7 +34,7 @@ function measureArm({ shoulder, fingertip }: Hand, pose: Pose): Point {
 
 /** Matches by position, since the model swaps left and right from frame to frame on a body seen side-on. */
 function findReachingHand(pose: Pose, arm: Point, area: Rectangle): Hand | undefined {
-  const getDeviation = (hand: Hand) => measureDistance(measureArm(hand, pose), arm);
+  const getDeviation = (hand: Hand) => getDistance(measureArm(hand, pose), arm);
   const hands = listVisibleHands(pose, area).filter((hand) => getDeviation(hand) <= MAX_ARM_DEVIATION);
   return selectBest(hands, (hand) => -getDeviation(hand));
 }
@@ -69,7 +69,7 @@ export function findLongestReach(tracks: readonly PoseTrack[], area: Rectangle):
 function findSameHand(pose: Pose, known: HandSample, area: Rectangle): Hand | undefined {
   const knownOffset = measureOffset(getHipCenter(known.pose), known.fingertip, known.pose);
   const getStep = ({ fingertip }: Hand) =>
-    measureDistance(measureOffset(getHipCenter(pose), fingertip, pose), knownOffset);
+    getDistance(measureOffset(getHipCenter(pose), fingertip, pose), knownOffset);
   const hands = listVisibleHands(pose, area).filter((hand) => getStep(hand) <= MAX_HAND_STEP);
   return selectBest(hands, (hand) => -getStep(hand));
 }

@@ -1,11 +1,10 @@
 // Finds the people in a batch of consecutive frames. Runs on a worker thread.
-import { lerp } from "@kilosnap/core/math";
+import { getDistance, lerp } from "@kilosnap/core/math";
 import type { RgbImage } from "../image";
 import { findPersonBoxes } from "../models/person-detector";
 import { findBodyRegion } from "../models/pose-detector";
 import type { Pose } from "../models/pose-landmarker";
 import type { Region } from "../models/region";
-import { measureDistance } from "./body";
 import fitPose from "./fit-pose.task";
 
 const MAX_PERSON_COUNT = 2;
@@ -38,7 +37,7 @@ async function fitDistinctPoses(image: RgbImage, regions: readonly Region[]): Pr
   const poses: Pose[] = [];
   const isNewBody = ({ center }: Region) =>
     poses.every(
-      ({ region }) => measureDistance(region.center, center) > SAME_BODY_DISTANCE_PER_SIDE * region.width,
+      ({ region }) => getDistance(region.center, center) > SAME_BODY_DISTANCE_PER_SIDE * region.width,
     );
 
   for (const region of regions) {

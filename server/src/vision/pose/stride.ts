@@ -1,8 +1,8 @@
 // Finds the widest stride in a person's poses.
-import { clamp, type Size } from "@kilosnap/core/math";
+import { clamp, getDistance, type Size } from "@kilosnap/core/math";
 import { getCropRectangle } from "../../render/framing";
 import { type BodySide, listJoints, type Pose } from "../models/pose-landmarker";
-import { getBounds, getFrameArea, getHipCenter, getStature, isJointVisible, measureDistance } from "./body";
+import { getBounds, getFrameArea, getHipCenter, getStature, isJointVisible } from "./body";
 import { selectBest } from "./select-best";
 import type { PoseSample } from "./track";
 
@@ -28,7 +28,7 @@ function measureShownFraction(pose: Pose, frame: Size): number {
  */
 function scoreStride(pose: Pose, frame: Size): number {
   const measureSpread = (jointName: keyof BodySide) =>
-    measureDistance(pose.left[jointName], pose.right[jointName]);
+    getDistance(pose.left[jointName], pose.right[jointName]);
   const frontalWidth = Math.max(0, measureSpread("shoulder") - SIDE_ON_SHOULDER_WIDTH * getStature(pose));
   const spread = measureSpread("ankle") + measureSpread("knee") - 2 * frontalWidth;
   return Math.max(1, spread) * measureShownFraction(pose, frame) ** 3;

@@ -1,7 +1,7 @@
 // One person's poses over time.
-import { clamp } from "@kilosnap/core/math";
+import { clamp, getDistance } from "@kilosnap/core/math";
 import type { Pose } from "../models/pose-landmarker";
-import { getHipCenter, getStature, measureDistance } from "./body";
+import { getHipCenter, getStature } from "./body";
 
 /** `pose` is in pixels of the upright source frame. */
 export interface PoseSample {
@@ -43,7 +43,7 @@ export function linkTracks(samplesByFrame: readonly (readonly PoseSample[])[]): 
           track,
           last,
           sample,
-          distance: measureDistance(getHipCenter(last.pose), getHipCenter(sample.pose)),
+          distance: getDistance(getHipCenter(last.pose), getHipCenter(sample.pose)),
         };
       }),
     );

@@ -1,9 +1,9 @@
 // Reconstructs what lies behind the shoe: the median of nearby frames in which the shoe is elsewhere.
-import { clamp } from "@kilosnap/core/math";
+import { clamp, getDistance } from "@kilosnap/core/math";
 import type { RgbImage } from "../image";
 import type { PathPoint } from "./flight-path";
 import type { Patch } from "./patch";
-import { getDistance, getRelativeTransform, type Similarity, transformPoint } from "./similarity";
+import { getRelativeTransform, type Similarity, transformPoint } from "./similarity";
 
 export interface ReferenceFrame {
   image: RgbImage;

@@ -1,14 +1,8 @@
 // Estimates the camera's motion between two frames, ignoring corners on whatever moves in the scene.
+import { getDistance } from "@kilosnap/core/math";
 import { createRandom } from "@kilosnap/core/random";
 import { matchCorners, type Pyramid } from "./optical-flow";
-import {
-  fitSimilarity,
-  getDistance,
-  IDENTITY,
-  type PointMatch,
-  type Similarity,
-  transformPoint,
-} from "./similarity";
+import { fitSimilarity, IDENTITY, type PointMatch, type Similarity, transformPoint } from "./similarity";
 
 const RANSAC_TRIAL_COUNT = 24;
 const INLIER_DISTANCE = 0.35;

@@ -1,11 +1,10 @@
 // Searches again around a candidate using only its colours, which separates the shoe from hands and passers-by.
-import type { Size } from "@kilosnap/core/math";
+import { getDistance, type Size } from "@kilosnap/core/math";
 import { CELL_SIZE } from "./changed-pixels";
 import { BIN_COUNT } from "./colour-histogram";
 import { findCandidateFlights, type Flight } from "./flight-search";
 import { groupBlobs } from "./moving-blobs";
 import type { ScannedFrame } from "./scan";
-import { getDistance } from "./similarity";
 
 /** Long enough to reach the other half of a flight that went over the top of the picture. */
 const WINDOW_FRAME_COUNT = 45;

@@ -1,7 +1,7 @@
 // Measures how much a candidate flight looks like a thrown object. Distances are in lengths of that object.
+import { getDistance } from "@kilosnap/core/math";
 import { type Flight, getDissimilarity, getResidual } from "./flight-search";
 import { getQuantile } from "./quantile";
-import { getDistance } from "./similarity";
 import { getGravity, predictObservation } from "./trajectory";
 
 export interface FlightMeasures {

@@ -1,8 +1,8 @@
 // Links moving blobs of like size and colour into candidate flights, each along one ballistic trajectory.
-import type { Point, Size } from "@kilosnap/core/math";
+import { getDistance, type Point, type Size } from "@kilosnap/core/math";
 import type { MovingBlob } from "./moving-blobs";
 import type { ScannedFrame } from "./scan";
-import { getDistance, getRelativeTransform, type Similarity, transformPoint } from "./similarity";
+import { getRelativeTransform, type Similarity, transformPoint } from "./similarity";
 import { fitTrajectory, type Observation, predictObservation, type Trajectory } from "./trajectory";
 
 /** A blob with its position in the flight's stabilised coordinates. */

@@ -1,10 +1,10 @@
 // Decides which candidate flight, if any, is a thrown object and not a limb, a passer-by, a bird or noise.
-import type { Point, Size } from "@kilosnap/core/math";
+import { getDistance, type Point, type Size } from "@kilosnap/core/math";
 import { findFlightsByColour } from "./colour-search";
 import { type FlightMeasures, measureFlight } from "./flight-measures";
 import { findCandidateFlights, type Flight } from "./flight-search";
 import type { ScannedFrame } from "./scan";
-import { getDistance, getRelativeTransform, transformPoint } from "./similarity";
+import { getRelativeTransform, transformPoint } from "./similarity";
 import { predictObservation } from "./trajectory";
 
 /** Where the runner tapped the flying shoe, in pixels of `frame`. */

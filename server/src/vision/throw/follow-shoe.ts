@@ -1,11 +1,10 @@
 // The second pass: segments the shoe along the fitted path and extends it to the hand and to the landing.
-import type { Point, Size } from "@kilosnap/core/math";
+import { getDistance, type Point, type Size } from "@kilosnap/core/math";
 import { buildHistogram, type ColourHistogram, compareHistograms } from "./colour-histogram";
 import type { FlightFrame } from "./flight-frames";
 import { isInsideFrame } from "./flight-search";
 import { type Segment, segmentShoe } from "./matte";
 import { getQuantile } from "./quantile";
-import { getDistance } from "./similarity";
 
 /** `x` and `y` are the shoe's centre in the frame. */
 export interface Sighting extends Point {

@@ -1,9 +1,8 @@
 // Separates the shoe from the other foreground of a patch, by its position and its colours.
-import type { Point } from "@kilosnap/core/math";
+import { getDistance, type Point } from "@kilosnap/core/math";
 import { buildHistogram, type ColourHistogram } from "./colour-histogram";
 import { type Component, findComponents, measureComponent } from "./components";
 import { blurPlane, createPlane, type Plane, thresholdPlane } from "./plane";
-import { getDistance } from "./similarity";
 
 export interface MatteInput {
   foreground: Plane;

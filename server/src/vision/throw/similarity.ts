@@ -14,10 +14,6 @@ export interface PointMatch {
 
 export const IDENTITY: Similarity = { cos: 1, sin: 0, x: 0, y: 0 };
 
-export function getDistance(first: Point, second: Point): number {
-  return Math.sqrt((first.x - second.x) ** 2 + (first.y - second.y) ** 2);
-}
-
 export function transformPoint({ cos, sin, x, y }: Similarity, point: Point): Point {
   return { x: cos * point.x - sin * point.y + x, y: sin * point.x + cos * point.y + y };
 }

@@ -1,5 +1,5 @@
 // Fitting a ballistic path in perspective.
-import { getDistance } from "@kilosnap/server/vision/throw/similarity";
+import { getDistance } from "@kilosnap/core/math";
 import {
   fitTrajectory,
   getGravity,
