@@ -1,5 +1,5 @@
 // Detects a picture that shows more than one run: a collage, a list, or a period's totals.
-import { METERS_PER_KM, METERS_PER_UNIT } from "../runs/run";
+import { METERS_PER_KM } from "../runs/run";
 import {
   getHeightRatio,
   hasDifferentValue,
@@ -17,9 +17,6 @@ import { RUN_PATTERN } from "./vocabulary";
 
 /** A half marathon, with a margin for the error of GPS. */
 const MAX_UNTITLED_DISTANCE_M = 22_000;
-/** Apps that show miles keep records for multiples of 5 km too, displayed to within 0.01 mi. */
-const RECORD_STEP_M = 5000;
-const RECORD_TOLERANCE_M = 16;
 
 export interface PageAnalysis {
   lines: readonly PageLine[];
@@ -35,10 +32,7 @@ function measureSeparation({ figure: first }: Candidate, { figure: second }: Can
 
 function isLapOrRecord(distance: Candidate, selected: Combination, isProminent: boolean): boolean {
   const { value, figure } = distance;
-  const isRecordLength =
-    selected.unit === "mi" &&
-    (value * METERS_PER_UNIT[selected.unit] + RECORD_TOLERANCE_M) % RECORD_STEP_M <= 2 * RECORD_TOLERANCE_M;
-  if (value >= selected.distance.value || !(Number.isInteger(value) || isRecordLength)) return false;
+  if (value >= selected.distance.value || !Number.isInteger(value)) return false;
   return figure.shape === "integer" || ((value === 1 || !isProminent) && figure.role !== "distance");
 }
 
