@@ -132,3 +132,9 @@ body.device-frame {
 div:has(+ input[role="switch"]) {
   background-color: white !important;
 }
+
+/* A covered screen keeps its size on a phone. At size 0, FlashList would mount every row of its list. */
+#root div[style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -16,6 +16,9 @@ import { spacing } from "../../../theme/tokens";
 import { CARD_MARGIN, ProjectCard } from "../components/ProjectCard";
 import { DeleteSheet, RenameSheet } from "../components/ProjectSheets";
 
+/** In points. A card draws a whole overlay, so fewer are prepared off screen than by default. */
+const DRAW_DISTANCE = 100;
+
 interface OpenSheet {
   type: "actions" | "rename" | "delete";
   project: Project;
@@ -46,6 +49,7 @@ export function ProjectsScreen() {
         <FlashList
           data={projects}
           numColumns={2}
+          drawDistance={DRAW_DISTANCE}
           keyExtractor={(project) => project.id}
           renderItem={({ item: project }) => (
             <ProjectCard
