@@ -1,5 +1,6 @@
 // Running Man Freeze, checked on the decoded frames of its reel.
 import type { ReelScene } from "@kilosnap/core/api/jobs";
+import { REEL_FORMAT } from "@kilosnap/core/reels/limits";
 import type { Frame } from "@kilosnap/server/render/frames";
 import { getCropRectangle } from "@kilosnap/server/render/framing";
 import { convertToFrames, getSourceRange } from "@kilosnap/server/render/timing";
@@ -106,6 +107,15 @@ test("the outline stays close to the body", () => {
 
 test("draws the stats at the end", () => {
   expect(measureDifference(getItem(frames, 0), getItem(frames, -1), STATS_REGION)).toBeGreaterThan(10);
+});
+
+test("the last scene locates the face, so that the stats keep clear of it", async () => {
+  const context = await createClipContext({ kind: "freeze", clips: [clip] });
+  const { head } = getAthleteSkeleton(clip.scene, clip.scene.durationMs);
+
+  const { faceY } = getItem((await planFreezeClip(context)).scenes, -1);
+
+  expect(faceY / REEL_FORMAT.height).toBeCloseTo(head.y / context.source.height, 1);
 });
 
 test("plays exactly the trimmed part and freezes inside it", async () => {

@@ -1,7 +1,7 @@
 // Pans the 9:16 crop of a wider picture along a person's track.
 import type { Point } from "@kilosnap/core/math";
 import { findFrameIndex, getFrameTime } from "../../render/frame-times";
-import { FRAME_CENTER } from "../../render/framing";
+import { FRAME_CENTER, getCropRectangle, mapToOutput } from "../../render/framing";
 import type { ScenePlan, SceneTiming } from "../../render/plan";
 import type { MediaSource } from "../../render/probe";
 import { getSourceTime } from "../../render/timing";
@@ -27,6 +27,11 @@ export function followTrack(
     }, 0);
   const offsetX = anchor.x - getSmoothedX(anchor.timeMs);
   return (timeMs) => ({ ...FRAME_CENTER, x: (getSmoothedX(timeMs) + offsetX) / source.width });
+}
+
+/** The output row of the tracked person's face near source time `timeMs`. */
+export function getFaceY(source: MediaSource, track: PoseTrack, timeMs: number): number {
+  return mapToOutput(findInterval(track, timeMs).previous.pose.nose, getCropRectangle(source)).y;
 }
 
 /** The time of the source frame that an output frame shows. */

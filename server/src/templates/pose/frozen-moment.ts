@@ -10,7 +10,7 @@ import { addClosingStats } from "../stats-layer";
 import type { ClipContext, ClipPlan } from "../template";
 import { getEntranceProgress } from "./effect-layer";
 import { getSampleRange, type Moment } from "./find-people";
-import { createFollowingScene, type CropPath, followTrack } from "./follow-track";
+import { createFollowingScene, type CropPath, followTrack, getFaceY } from "./follow-track";
 import { getPlayedRange } from "./played-range";
 
 export interface FreezeEffect {
@@ -64,7 +64,10 @@ export async function planFrozenMoment(
   };
   const scenes = [
     frozenScene,
-    createFollowingScene(source, { type: "play", startMs: atMs, endMs }, cropPath),
+    {
+      ...createFollowingScene(source, { type: "play", startMs: atMs, endMs }, cropPath),
+      faceY: getFaceY(source, moment.track, endMs),
+    },
   ];
   if (convertToFrames(atMs - startMs) > 0) {
     scenes.unshift(createFollowingScene(source, { type: "play", startMs, endMs: atMs }, cropPath));
