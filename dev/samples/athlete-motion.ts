@@ -135,32 +135,36 @@ export function getAthleteSkeleton(scene: AthleteScene, timeMs: number): Athlete
   const { width, height } = scene.size;
   const stature = Math.min(0.56 * height, 0.76 * width);
   const groundY = height * (width > height ? 0.93 : 0.8);
-  const extend = (from: Point, degrees: number, length: number): Point => ({
+  const extendLimb = (from: Point, degrees: number, length: number): Point => ({
     x: from.x + Math.sin(toRadians(degrees)) * length * stature,
     y: from.y + Math.cos(toRadians(degrees)) * length * stature,
   });
 
   const pelvisHeight = lift + Math.max(measureLegHeight(near), measureLegHeight(far));
   const pelvis = { x: x * width, y: groundY - pelvisHeight * stature };
-  const neck = extend(pelvis, 180 - leanDegrees, LENGTHS.torso);
+  const neck = extendLimb(pelvis, 180 - leanDegrees, LENGTHS.torso);
 
   function buildSide(angles: LimbAngles, outwardSign: 1 | -1): AthleteSide {
     const isFront = view === "front";
     const sign = isFront ? outwardSign : 1;
-    const shoulder = extend(extend(neck, -leanDegrees, 0.025), 90 * outwardSign, isFront ? 0.098 : -0.012);
-    const elbow = extend(shoulder, sign * angles.upperArm, LENGTHS.upperArm);
-    const wrist = extend(elbow, sign * angles.forearm, LENGTHS.forearm);
-    const hip = extend(pelvis, 90 * outwardSign, isFront ? 0.048 : -0.005);
-    const knee = extend(hip, sign * angles.thigh, LENGTHS.thigh);
-    const ankle = extend(knee, sign * angles.shin, LENGTHS.shin);
+    const shoulder = extendLimb(
+      extendLimb(neck, -leanDegrees, 0.025),
+      90 * outwardSign,
+      isFront ? 0.098 : -0.012,
+    );
+    const elbow = extendLimb(shoulder, sign * angles.upperArm, LENGTHS.upperArm);
+    const wrist = extendLimb(elbow, sign * angles.forearm, LENGTHS.forearm);
+    const hip = extendLimb(pelvis, 90 * outwardSign, isFront ? 0.048 : -0.005);
+    const knee = extendLimb(hip, sign * angles.thigh, LENGTHS.thigh);
+    const ankle = extendLimb(knee, sign * angles.shin, LENGTHS.shin);
     const toe = isFront
-      ? extend(ankle, sign * (angles.shin + 35), 0.05)
-      : extend(ankle, angles.shin + 75, 0.1);
+      ? extendLimb(ankle, sign * (angles.shin + 35), 0.05)
+      : extendLimb(ankle, angles.shin + 75, 0.1);
     return {
       shoulder,
       elbow,
       wrist,
-      fingertip: extend(wrist, sign * angles.forearm, LENGTHS.hand),
+      fingertip: extendLimb(wrist, sign * angles.forearm, LENGTHS.hand),
       hip,
       knee,
       ankle,
@@ -168,6 +172,6 @@ export function getAthleteSkeleton(scene: AthleteScene, timeMs: number): Athlete
     };
   }
 
-  const head = extend(neck, 180 - leanDegrees, LENGTHS.head);
+  const head = extendLimb(neck, 180 - leanDegrees, LENGTHS.head);
   return { view, stature, groundY, head, neck, pelvis, near: buildSide(near, 1), far: buildSide(far, -1) };
 }

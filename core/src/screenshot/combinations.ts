@@ -79,7 +79,7 @@ export function isVerified({ distance, duration, rate, agreement }: Combination)
   return rate !== undefined && agreement === "exact" && ![distance, duration, rate].some(isDoubtful);
 }
 
-function combine(
+function createCombination(
   distance: Candidate,
   duration: Candidate,
   rates: Candidate[],
@@ -117,7 +117,7 @@ export function rankCombinations(
       durations
         .slice(0, MAX_CANDIDATE_COUNT)
         .filter((duration) => duration.figure !== distance.figure)
-        .map((duration) => combine(distance, duration, topRates, defaultUnit)),
+        .map((duration) => createCombination(distance, duration, topRates, defaultUnit)),
     )
     .sort((first, second) => second.score - first.score);
 }

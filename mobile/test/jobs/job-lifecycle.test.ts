@@ -109,12 +109,12 @@ describe("the result", () => {
 });
 
 describe("cancelling", () => {
-  const cancel = () => cancelJob(fixture.adapters, fixture.project.id);
+  const cancelReel = () => cancelJob(fixture.adapters, fixture.project.id);
 
   test("aborts the uploads and deletes the server's job", async () => {
     fixture.backend.uploadJobMedia.mockImplementation(neverSettle);
     await submitJob();
-    await cancel();
+    await cancelReel();
     expect(fixture.backend.uploadJobMedia.mock.lastCall?.[3]?.signal?.aborted).toBe(true);
     expect(fixture.backend.deleteJob).toHaveBeenCalledWith(fixture.getStatus().id);
   });
@@ -122,19 +122,19 @@ describe("cancelling", () => {
   test("keeps the draft without waiting for the server", async () => {
     fixture.backend.deleteJob.mockImplementation(neverSettle);
     await submitJob();
-    await cancel();
+    await cancelReel();
     expect([getProject()?.status, getStage()]).toEqual(["draft", undefined]);
   });
 
   test("deletes a job that the server creates after the cancellation", async () => {
-    fixture.backend.createJob.mockImplementation(() => cancel().then(() => "late-id"));
+    fixture.backend.createJob.mockImplementation(() => cancelReel().then(() => "late-id"));
     await submitJob();
     expect(fixture.backend.deleteJob).toHaveBeenCalledWith("late-id");
     expect(fixture.backend.uploadJobMedia).not.toHaveBeenCalled();
   });
 
   test("ignores a status that arrives afterwards", async () => {
-    fixture.backend.getJob.mockImplementation(() => cancel().then(fixture.getStatus));
+    fixture.backend.getJob.mockImplementation(() => cancelReel().then(fixture.getStatus));
     await renderReel();
     expect([getProject()?.status, getStage()]).toEqual(["draft", undefined]);
     expect(fixture.notifier.scheduleNotification).not.toHaveBeenCalled();

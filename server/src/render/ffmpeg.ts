@@ -90,7 +90,7 @@ async function* streamProgram(
     failure ??= { reason };
     getPipe(CONTROL_FD).destroy();
   };
-  const abort = () => killProgram(signal?.reason);
+  const handleAbort = () => killProgram(signal?.reason);
   const startStallTimer = () =>
     setTimeout(() => killProgram(new Error(`${program} stalled for ${stallTimeoutMs} ms`)), stallTimeoutMs);
 
@@ -98,8 +98,8 @@ async function* streamProgram(
   getPipe(STDERR_FD).on("data", (chunk: Buffer) => {
     stderr = (stderr + chunk.toString()).slice(-MAX_STDERR_LENGTH);
   });
-  signal?.addEventListener("abort", abort);
-  if (signal?.aborted) abort();
+  signal?.addEventListener("abort", handleAbort);
+  if (signal?.aborted) handleAbort();
   const writes = pipeInputs.map((input, index) =>
     writePipeInput(input, getPipe(FIRST_INPUT_FD + index)).catch(killProgram),
   );
@@ -121,7 +121,7 @@ async function* streamProgram(
     if (exitCode !== 0) throw createExitError(program, exitCode, stderr);
   } finally {
     clearTimeout(stallTimer);
-    signal?.removeEventListener("abort", abort);
+    signal?.removeEventListener("abort", handleAbort);
     getPipe(CONTROL_FD).destroy();
     await Promise.all([closed, ...writes]);
   }

@@ -26,7 +26,7 @@ interface RenderOptions {
 /** One encoder uses every core but starts on one; a second hides that start-up, at about 300 MB. */
 const MAX_CONCURRENT_ENCODERS = 2;
 
-function sum(values: readonly number[]): number {
+function sumValues(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
@@ -38,7 +38,7 @@ async function encodeSegments(
 ): Promise<Float32Array[]> {
   const limit = pLimit(MAX_CONCURRENT_ENCODERS);
   const failureController = new AbortController();
-  const totalFrameCount = sum(segments.map((segment) => segment.frameCount));
+  const totalFrameCount = sumValues(segments.map((segment) => segment.frameCount));
   const encodedFrameCounts = segments.map(() => 0);
   const encodes = segments.map((segment, index) =>
     limit(encodeSegment, source, segment, {
@@ -46,7 +46,7 @@ async function encodeSegments(
       signal: AbortSignal.any([signal, failureController.signal]),
       onProgress(frameCount) {
         encodedFrameCounts[index] = frameCount;
-        onProgress?.(sum(encodedFrameCounts) / totalFrameCount);
+        onProgress?.(sumValues(encodedFrameCounts) / totalFrameCount);
       },
     }),
   );
@@ -88,6 +88,6 @@ export async function renderScenes(
   return {
     videoFiles: segments.map((segment) => segment.fileName),
     audioFile,
-    frameCount: sum(segments.map((segment) => segment.frameCount)),
+    frameCount: sumValues(segments.map((segment) => segment.frameCount)),
   };
 }

@@ -28,8 +28,11 @@ export function usePlayback(initialTimeMs: number, initialState = { isPlaying: f
   const { isForeground } = useAdapters().system;
 
   useEffect(() => {
-    const pause = () => setCommand({ timeMs: playheadMs.get(), isPlaying: false });
-    const unsubscribers = [navigation.addListener("blur", pause), isForeground.subscribe(pause)];
+    const pausePlayback = () => setCommand({ timeMs: playheadMs.get(), isPlaying: false });
+    const unsubscribers = [
+      navigation.addListener("blur", pausePlayback),
+      isForeground.subscribe(pausePlayback),
+    ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [navigation, isForeground, playheadMs]);
 
