@@ -1,12 +1,10 @@
 // Creates databases on the developer's PostgreSQL: the one at DATABASE_URL, or else the local server.
 import { randomUUID } from "node:crypto";
-import { userInfo } from "node:os";
+import { addDefaultUser } from "@kilosnap/server/db/database-url";
 import { Client, escapeIdentifier, type QueryResultRow } from "pg";
 
 function getServerUrl(): string {
-  return (
-    process.env.DATABASE_URL || `postgres://${encodeURIComponent(userInfo().username)}@localhost/postgres`
-  );
+  return addDefaultUser(process.env.DATABASE_URL || "postgres://localhost/postgres");
 }
 
 /** Runs one statement on a connection of its own. */

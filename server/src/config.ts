@@ -3,6 +3,7 @@ import { availableParallelism } from "node:os";
 import path from "node:path";
 import { BACKUP_QUOTA_BYTES } from "@kilosnap/core/api/backup";
 import { z } from "zod";
+import { addDefaultUser } from "./db/database-url";
 
 // One clip more than there are cores covers the single-threaded phases of a render. Each encoder has
 // threads of its own, so further clips would add memory and no speed.
@@ -16,7 +17,10 @@ function defineInteger(minimum: number, maximum = Number.MAX_SAFE_INTEGER) {
 }
 
 const workerConfigSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "must start with postgres://"),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, "must start with postgres://")
+    .transform(addDefaultUser),
   MEDIA_DIR: z.string().transform((directory) => path.resolve(directory)),
   DATABASE_POOL_SIZE: defineInteger(3).default(10),
   WORKER_CONCURRENCY: defineInteger(1).default(DEFAULT_CONCURRENCY),
