@@ -118,7 +118,7 @@ test("no location leaves the phone in a reel's clips or photos", async ({ page, 
   ];
   await saveDraft(phone, { templateId: "autoedit", clips });
   const readSentFiles = await recordSentFiles(page, phone);
-  await stallRequest(page, UPLOAD_URL, () => submitDraft(page));
+  await submitDraft(page);
 
   await expect.poll(async () => (await readSentFiles()).map(hasLocation)).toEqual([false, false]);
 });

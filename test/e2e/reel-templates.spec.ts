@@ -22,7 +22,7 @@ test("offline, templates say so and their guides stay open", async ({ page, phon
   await phone.installApp();
   await openTab(page, "Reels");
   await page.context().setOffline(true);
-  await expect(getButton(page, "Shoe Aura, Offline")).toBeDisabled();
+  await expect(getButton(page, "Shoe Aura, 1 clip, Offline")).toBeDisabled();
   await expect(getButton(page, "Filming guide for Shoe Aura")).toBeEnabled();
 });
 
