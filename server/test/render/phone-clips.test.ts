@@ -32,12 +32,12 @@ const plainPath = await writeClip(createTestDirectory(), {
   },
 });
 
-function convertClip(options: string, extension?: string): Promise<string> {
+function writeVariant(options: string, extension?: string): Promise<string> {
   return convertClip(plainPath, options.split(/\s+/), extension);
 }
 
 function convertToHdr(transfer: string): Promise<string> {
-  return convertClip(
+  return writeVariant(
     `-vf zscale=t=linear,format=gbrpf32le,zscale=p=bt2020:t=${transfer}:m=bt2020nc:r=tv:npl=203,format=yuv420p10le
      -c:v libx265 -crf 12 -preset ultrafast -colorspace bt2020nc -color_primaries bt2020 -color_trc ${transfer} -c:a copy`,
   );
@@ -45,29 +45,29 @@ function convertToHdr(transfer: string): Promise<string> {
 
 const VARIANTS: Record<string, () => Promise<string>> = {
   "stored sideways, turned clockwise": async () =>
-    rotateClip(await convertClip("-vf transpose=cclock -c:a copy"), 90),
-  "stored upside down": async () => rotateClip(await convertClip("-vf hflip,vflip -c:a copy"), 180),
+    rotateClip(await writeVariant("-vf transpose=cclock -c:a copy"), 90),
+  "stored upside down": async () => rotateClip(await writeVariant("-vf hflip,vflip -c:a copy"), 180),
   "stored sideways, turned anticlockwise": async () =>
-    rotateClip(await convertClip("-vf transpose=clock -c:a copy"), 270),
+    rotateClip(await writeVariant("-vf transpose=clock -c:a copy"), 270),
   "HLG HDR": () => convertToHdr("arib-std-b67"),
   "PQ HDR": () => convertToHdr("smpte2084"),
   "full-range BT.601": () =>
-    convertClip("-vf zscale=m=170m:r=pc -colorspace smpte170m -color_range pc -c:a copy"),
-  "variable frame rate": () => convertClip("-vf select='lt(n,3)+not(mod(n,3))' -fps_mode vfr -c:a copy"),
-  "240 fps": () => convertClip("-vf fps=240 -c:a copy", "mov"),
-  landscape: () => convertClip("-vf pad=456:256:156 -c:a copy"),
-  "non-square pixels": () => convertClip("-vf pad=456:256:156,scale=228:256,setsar=2 -c:a copy"),
-  "mono 44.1 kHz sound that ends early": () => convertClip("-c:v copy -ac 1 -ar 44100 -af atrim=end=0.56"),
+    writeVariant("-vf zscale=m=170m:r=pc -colorspace smpte170m -color_range pc -c:a copy"),
+  "variable frame rate": () => writeVariant("-vf select='lt(n,3)+not(mod(n,3))' -fps_mode vfr -c:a copy"),
+  "240 fps": () => writeVariant("-vf fps=240 -c:a copy", "mov"),
+  landscape: () => writeVariant("-vf pad=456:256:156 -c:a copy"),
+  "non-square pixels": () => writeVariant("-vf pad=456:256:156,scale=228:256,setsar=2 -c:a copy"),
+  "mono 44.1 kHz sound that ends early": () => writeVariant("-c:v copy -ac 1 -ar 44100 -af atrim=end=0.56"),
   "a timecode track and a second sound track with no decoder": () =>
-    convertClip(
+    writeVariant(
       "-map 0 -map 0:a -c copy -c:a:1 pcm_s16le -tag:a:1 apac -strict unofficial -timecode 01:00:00:00",
       "mov",
     ),
   "WebM with no duration or index": () =>
-    convertClip("-c:v libvpx -crf 4 -b:v 2M -c:a libopus -live 1", "webm"),
-  "an Android location tag": () => convertClip(`-c copy -metadata location=${LOCATION}`),
+    writeVariant("-c:v libvpx -crf 4 -b:v 2M -c:a libopus -live 1", "webm"),
+  "an Android location tag": () => writeVariant(`-c copy -metadata location=${LOCATION}`),
   "an iPhone location tag": () =>
-    convertClip(
+    writeVariant(
       `-c copy -movflags use_metadata_tags -metadata com.apple.quicktime.location.ISO6709=${LOCATION}`,
       "mov",
     ),
