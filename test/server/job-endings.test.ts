@@ -1,15 +1,11 @@
 // How jobs end on the real server, and what each ending leaves behind.
-import { readFile } from "node:fs/promises";
 import { beforeEach, describe, expect, it } from "vitest";
 import { signIn, type ApiClient } from "../../dev/backend/api-client";
-import { writeClip, type ClipOptions } from "../../server/test/support/clips";
-import { createTestDirectory } from "../../server/test/support/directory";
 import { dumpRows, listFilesOf, setJobAge, startSharedBackend, waitUntil } from "./support/backend";
 import { createFfmpegShim, waitForExit } from "./support/ffmpeg-shim";
 import { createJobInput, getOutcome } from "./support/fixtures";
-import { renderTestJob, submitTestJob, testClip } from "./support/test-clip";
+import { generateClip, renderTestJob, submitTestJob, testClip } from "./support/test-clip";
 
-const directory = createTestDirectory();
 const ffmpeg = await createFfmpegShim();
 const backend = await startSharedBackend(ffmpeg.settings);
 
@@ -17,10 +13,6 @@ let client: ApiClient;
 beforeEach(async () => {
   client = await signIn(backend);
 });
-
-async function generateClip(options: ClipOptions): Promise<Buffer> {
-  return readFile(await writeClip(directory, { framesPerSecond: 1, ...options }));
-}
 
 function waitForFiles(jobId: string, expectedFiles: string[]): Promise<void> {
   return waitUntil(async () => expect(await listFilesOf(backend, jobId)).toEqual(expectedFiles));

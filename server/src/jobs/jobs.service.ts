@@ -14,6 +14,7 @@ import type { Resources } from "../process/resources";
 import { flushFileDeletions, scheduleFileDeletions } from "../storage/file-deletions";
 import { hasErrorCode, storageKeys } from "../storage/media-storage";
 import { receiveUpload } from "../storage/uploads";
+import { enforceClipLimits } from "./clip-limits";
 import type { JobEndListener } from "./job-events";
 import { endJob } from "./job-lifecycle";
 import { describeJob } from "./job-status";
@@ -55,20 +56,24 @@ export function createJobService(resources: Resources, jobEnds: JobEndListener):
 
   /** Keeps the first complete upload of a clip and queues its render in the same transaction. */
   async function acceptInput(userId: string, task: RenderTask, temporaryPath: string): Promise<void> {
-    await database.transaction().execute(async (transaction) => {
-      if (!(await lockOpenJob(transaction, task.jobId))) return;
+    const acceptedClip = await database.transaction().execute(async (transaction) => {
+      const request = await lockOpenJob(transaction, task.jobId);
+      if (!request) return undefined;
       // A user's nth waiting clip gets priority n, so that the queue alternates between users.
       const priority = await countPendingClips(transaction, userId);
       const { numUpdatedRows } = await buildClipUpdate(transaction, task)
         .set({ is_uploaded: true })
         .where("is_uploaded", "=", false)
         .executeTakeFirst();
-      if (numUpdatedRows === 0n) return;
+      if (numUpdatedRows === 0n) return undefined;
 
       await rename(temporaryPath, storage.getPath(storageKeys.getJobInput(task.jobId, task.clipIndex)));
       await enqueueRenderTask(transaction, task, priority);
       await refreshOpenState(transaction, task.jobId);
+      return request.clips[task.clipIndex];
     });
+    // Not awaited, so that neither the upload's reply nor the render waits for it.
+    if (acceptedClip) void enforceClipLimits(resources, task, acceptedClip);
   }
 
   return {

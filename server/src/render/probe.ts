@@ -74,8 +74,12 @@ async function readReport(filePath: string, signal?: AbortSignal): Promise<Probe
   return reportSchema.parse(await json(streamFfprobe(probeArguments, signal)));
 }
 
+export function hasTooManyPixels({ width, height }: Size): boolean {
+  return width * height > REEL_LIMITS.maxClipPixels;
+}
+
 function assertPixelCount({ width, height }: Size): void {
-  if (width * height > REEL_LIMITS.maxClipPixels) {
+  if (hasTooManyPixels({ width, height })) {
     throw new JobError("clip_too_large", `${width}x${height} exceeds ${REEL_LIMITS.maxClipPixels} pixels`);
   }
 }
