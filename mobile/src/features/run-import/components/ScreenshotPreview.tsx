@@ -1,9 +1,9 @@
 // The screenshot with a box around each figure that was read. A tap switches between a close-up and all of it.
 import { fitPreview } from "@kilosnap/core/screenshot/preview";
 import type { TextFrame } from "@kilosnap/core/screenshot/text-line";
-import { Image } from "expo-image";
 import { useState } from "react";
 import { View } from "react-native";
+import { CoverImage } from "../../../components/CoverImage";
 import { Icon } from "../../../components/Icon";
 import { Touchable } from "../../../components/Touchable";
 import type { MediaFile } from "../../../services/adapters/library.types";
@@ -35,9 +35,8 @@ export function ScreenshotPreview({ file, frames }: { file: MediaFile; frames: r
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       style={[styles.viewport, { height }]}
     >
-      <Image
-        source={file.uri}
-        accessibilityLabel=""
+      <CoverImage
+        uri={file.uri}
         style={[styles.image, placeFrame({ left: 0, top: 0, width: file.width, height: file.height }, 0)]}
       />
       {frames.map((frame, index) => (
