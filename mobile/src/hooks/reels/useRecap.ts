@@ -1,12 +1,12 @@
 // The months that have runs, and the action that makes one month's recap.
 import { REEL_LIMITS } from "@kilosnap/core/reels/limits";
 import { listRecapScenes } from "@kilosnap/core/reels/recap-scenes";
+import { formatMonthTitle, groupRunsByMonth } from "@kilosnap/core/runs/months";
+import type { Run } from "@kilosnap/core/runs/run";
 import { useMutation } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { buildRunList, formatMonthTitle } from "../../features/home/run-list";
 import { requireSignIn } from "../../services/auth/sign-in-gate.service";
 import { saveRecapDraft, type RecapMonth } from "../../services/reels/recap.service";
-import type { Run } from "@kilosnap/core/runs/run";
 import { useSubmitReel } from "../jobs/useSubmitReel";
 import { useAllAssets } from "../library/useLibraryAssets";
 import { useAdapters } from "../useAdapters";
@@ -21,14 +21,12 @@ export function useRecapMonths(runs: readonly Run[]) {
 
   const months = useMemo(
     () =>
-      buildRunList(runs)
-        .filter((item) => item.type === "month")
-        .map((item): RecapMonth => ({
-          month: item.key,
-          name: formatMonthTitle(item),
-          runs: item.runs,
-          scenes: listRecapScenes(item.runs, videos ?? []),
-        })),
+      groupRunsByMonth(runs).map((month): RecapMonth => ({
+        month: month.key,
+        name: formatMonthTitle(month),
+        runs: month.runs,
+        scenes: listRecapScenes(month.runs, videos ?? []),
+      })),
     [runs, videos],
   );
   return { months, videoQuery };

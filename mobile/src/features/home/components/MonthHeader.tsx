@@ -1,5 +1,6 @@
 // A month's name and totals above its runs.
 import { formatDistanceWithUnit } from "@kilosnap/core/runs/format";
+import { formatMonthTitle, type RunMonth } from "@kilosnap/core/runs/months";
 import { sumRunTotals } from "@kilosnap/core/runs/run";
 import { formatCount } from "@kilosnap/core/text";
 import { StyleSheet } from "react-native";
@@ -7,9 +8,8 @@ import { AppText } from "../../../components/AppText";
 import { Row } from "../../../components/Row";
 import { useSetting } from "../../../store/settings.store";
 import { spacing } from "../../../theme/tokens";
-import { formatMonthTitle, type MonthItem } from "../run-list";
 
-export function MonthHeader({ month }: { month: MonthItem }) {
+export function MonthHeader({ month }: { month: RunMonth }) {
   const unit = useSetting("unit");
   const distance = formatDistanceWithUnit(sumRunTotals(month.runs).distanceM, unit);
   return (
