@@ -11,7 +11,6 @@ const runOffline = execa({
   env: {
     EXPO_OFFLINE: "1",
     EXPO_NO_TELEMETRY: "1",
-    EXPO_NO_TYPESCRIPT_SETUP: "1",
     EXPO_UNSTABLE_HEADLESS: "1",
   },
 });
