@@ -51,7 +51,8 @@ export function ExportSheet({ project, onClose }: { project: PhotoProject; onClo
 
   return (
     <>
-      {pendingCapture && <ExportStage key={pendingCapture.id} project={project} capture={pendingCapture} />}
+      {/* The key remounts the stage after a failure, so that a retry loads the photo again. */}
+      <ExportStage key={String(mutation.isError)} project={project} capture={pendingCapture} />
       <Sheet title="Export" onClose={closeUnlessExporting}>
         <OptionCardGroup label="What to export">
           <OptionCard

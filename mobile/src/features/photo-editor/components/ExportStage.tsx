@@ -1,10 +1,9 @@
 // Mounts the picture that an export asks for, without editing handles, and writes it to a file.
-import type { Size } from "@kilosnap/core/math";
 import type { Scene } from "@kilosnap/core/overlay/scene";
-import { getPhotoRectangle } from "@kilosnap/core/photo/frame";
-import { useRef } from "react";
+import { getExportSize, getPhotoRectangle } from "@kilosnap/core/photo/frame";
 import { Image, PixelRatio, StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
+import { useCaptureTarget } from "../../../hooks/photo/useCaptureTarget";
 import { useOverlayScene } from "../../../hooks/photo/useOverlayScene";
 import type { PendingCapture } from "../../../hooks/photo/usePhotoExport";
 import { useAdapters } from "../../../hooks/useAdapters";
@@ -20,35 +19,16 @@ const STICKER_PIXELS_PER_UNIT = 4;
 
 interface ExportStageProps {
   project: PhotoProject;
-  capture: PendingCapture;
+  capture: PendingCapture | null;
 }
 
-/** Returns a ref and a handler that writes the referenced view once, on the frame after it reports ready. */
-function useCaptureTarget<Target>(
-  { resolve, reject }: PendingCapture,
-  writeTarget: (target: Target) => Promise<void>,
-) {
-  const targetRef = useRef<Target>(null);
-  const hasStartedRef = useRef(false);
-
-  function handleReady(): void {
-    if (hasStartedRef.current) return;
-    hasStartedRef.current = true;
-    requestAnimationFrame(() => {
-      if (targetRef.current) writeTarget(targetRef.current).then(resolve, reject);
-      else reject(new Error("The export stage was unmounted before its capture"));
-    });
-  }
-
-  return { targetRef, handleReady };
-}
-
-function PhotoStage({ project, capture, scene, size }: ExportStageProps & { scene: Scene; size: Size }) {
+function PhotoStage({ project, capture, scene }: ExportStageProps & { scene: Scene }) {
   const { files } = useAdapters();
-  const { targetRef, handleReady } = useCaptureTarget<View>(capture, (view) =>
-    captureViewAsJpeg(files, view, capture.request.path),
+  const { targetRef, handleReady, handleError } = useCaptureTarget<View>(capture, (view, path) =>
+    captureViewAsJpeg(files, view, path),
   );
-  const { photo, crop, placement } = project.edit;
+  const { photo, frame, crop, placement } = project.edit;
+  const size = capture?.request.kind === "photo" ? capture.request.size : getExportSize(photo, frame, crop);
   const pointsPerPixel = 1 / PixelRatio.get();
   const frameSize = { width: size.width * pointsPerPixel, height: size.height * pointsPerPixel };
   // A capture rounds a fractional size up and leaves a white edge, so the last partial point is trimmed.
@@ -77,7 +57,7 @@ function PhotoStage({ project, capture, scene, size }: ExportStageProps & { scen
           resizeMethod="none"
           fadeDuration={0}
           onLoad={handleReady}
-          onError={() => capture.reject(new Error(`Failed to load photo fileName=${photo.fileName}`))}
+          onError={handleError}
           style={photoStyle}
         />
       </View>
@@ -91,8 +71,8 @@ function StickerStage({ capture, scene }: { capture: PendingCapture; scene: Scen
   const width = Math.ceil(scene.width);
   const height = Math.ceil(scene.height);
   const pixelSize = { width: width * STICKER_PIXELS_PER_UNIT, height: height * STICKER_PIXELS_PER_UNIT };
-  const { targetRef, handleReady } = useCaptureTarget<Svg>(capture, (svg) =>
-    captureSvgAsPng(files, svg, pixelSize, capture.request.path),
+  const { targetRef, handleReady } = useCaptureTarget<Svg>(capture, (svg, path) =>
+    captureSvgAsPng(files, svg, pixelSize, path),
   );
 
   return (
@@ -104,16 +84,14 @@ function StickerStage({ capture, scene }: { capture: PendingCapture; scene: Scen
   );
 }
 
+/** The photo is mounted before any capture is requested, so that it decodes while the user chooses. */
 export function ExportStage({ project, capture }: ExportStageProps) {
   const scene = useOverlayScene(project.runs[0], project.edit.overlay);
-  const { request } = capture;
+  const isSticker = capture?.request.kind === "sticker";
   return (
     <View aria-hidden style={styles.stage}>
-      {request.kind === "photo" ? (
-        <PhotoStage project={project} capture={capture} scene={scene} size={request.size} />
-      ) : (
-        <StickerStage capture={capture} scene={scene} />
-      )}
+      {isSticker && <StickerStage capture={capture} scene={scene} />}
+      <PhotoStage project={project} capture={isSticker ? null : capture} scene={scene} />
     </View>
   );
 }
