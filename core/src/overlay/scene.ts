@@ -51,3 +51,13 @@ export function createScene(contentSize: Size, layers: Layer[]): Scene {
     shapes: shapes.filter(({ path }) => path !== ""),
   };
 }
+
+/** Joins all text of one paint into one shape. The picture is the same, since no shape covers a text. */
+export function mergeTextShapes(shapes: Shape[]): Shape[] {
+  const textByPaint = new Map<string, Shape>();
+  for (const { path, color, opacity } of shapes.filter(({ text }) => text)) {
+    const paintKey = `${color} ${opacity}`;
+    textByPaint.set(paintKey, { color, opacity, path: (textByPaint.get(paintKey)?.path ?? "") + path });
+  }
+  return [...shapes.filter(({ text }) => !text), ...textByPaint.values()];
+}

@@ -13,6 +13,25 @@ interface ShadowOptions {
 /** Above 1 the strokes are denser near the outline, which approximates a Gaussian falloff. */
 const FALLOFF_EXPONENT = 1.25;
 
+/** In scene units. A soft shadow shows neither a shorter edge nor the bend of a shorter curve. */
+const MIN_EDGE_LENGTH = 1.2;
+const MIN_CURVE_LENGTH = 3;
+
+/** Removes over half of a text outline's path data, which each stroke of a shadow repeats. */
+function simplifyOutline(outline: Outline): Outline {
+  const simplified: Outline = [];
+  let start = { x: 0, y: 0 };
+  for (const command of outline) {
+    const end = command.points.at(-1) ?? start;
+    const length = Math.hypot(end.x - start.x, end.y - start.y);
+    const isEdge = command.type !== "M" && command.type !== "Z";
+    if (isEdge && length < MIN_EDGE_LENGTH) continue;
+    simplified.push(isEdge && length < MIN_CURVE_LENGTH ? { type: "L", points: [end] } : command);
+    start = end;
+  }
+  return simplified;
+}
+
 function drawShadow(outline: Outline, { color, radius, strokeCount, strokeOpacity }: ShadowOptions): Layer[] {
   return Array.from({ length: strokeCount }, (_, index) => ({
     outline,
@@ -32,6 +51,6 @@ export function drawCardShadow(outline: Outline): Layer[] {
 
 /** Goes under `layers` that are drawn straight on the picture. */
 export function drawTextShadow(layers: Layer[], color: string = OVERLAY_COLORS.shadow): Layer[] {
-  const outline = layers.flatMap((layer) => layer.outline);
+  const outline = simplifyOutline(layers.flatMap((layer) => layer.outline));
   return drawShadow(outline, { color, radius: 7, strokeCount: 10, strokeOpacity: 0.024 });
 }

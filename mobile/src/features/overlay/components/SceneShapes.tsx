@@ -1,5 +1,5 @@
 // Paints a scene's shapes inside an <Svg>.
-import type { Shape } from "@kilosnap/core/overlay/scene";
+import { mergeTextShapes, type Shape } from "@kilosnap/core/overlay/scene";
 import { memo } from "react";
 import { Path } from "react-native-svg";
 
@@ -19,5 +19,6 @@ function ShapePath({ shape: { path, color, opacity, strokeWidth } }: { shape: Sh
 }
 
 export const SceneShapes = memo(function SceneShapes({ shapes }: { shapes: Shape[] }) {
-  return shapes.map((shape, index) => <ShapePath key={index} shape={shape} />);
+  // Each <Path> is a native view.
+  return mergeTextShapes(shapes).map((shape, index) => <ShapePath key={index} shape={shape} />);
 });
