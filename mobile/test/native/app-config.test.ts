@@ -101,7 +101,19 @@ describe("iOS", () => {
   });
 
   test("allows no cleartext traffic", () => {
-    expect(ios.infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false });
+    expect(ios.infoPlist.NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoads: false,
+      NSPinnedDomains: expect.anything(),
+    });
+  });
+
+  test("pins ML Kit's reporting hosts to a digest that no key has", () => {
+    expect(ios.infoPlist.NSAppTransportSecurity.NSPinnedDomains).toEqual({
+      "googleapis.com": {
+        NSIncludesSubdomains: true,
+        NSPinnedLeafIdentities: [{ "SPKI-SHA256-BASE64": `${"A".repeat(43)}=` }],
+      },
+    });
   });
 });
 
