@@ -32,6 +32,8 @@ export interface Candidates {
 export const MAX_TYPICAL_DISTANCE_M = 44_000;
 /** A figure in smaller type than this share of another is subordinate to it. */
 export const MIN_RIVAL_HEIGHT_RATIO = 0.75;
+/** A figure in type this much larger than another is more important than it. */
+export const DOMINANT_HEIGHT_RATIO = 1.25;
 const MIN_PACE_S = 90;
 const MAX_PACE_S = 40 * 60;
 

@@ -6,7 +6,7 @@ import { findMinimum, isSameColumn, isSameRow, measureGap } from "./geometry";
 /** Bounds the search on pages with hundreds of figures. */
 const MAX_CANDIDATE_COUNT = 24;
 /** Some apps compute pace from a slightly different time than the one that they show. */
-const MAX_APPROXIMATE_ERROR = 0.03;
+export const MAX_APPROXIMATE_ERROR = 0.03;
 const AGREEMENT_SCORES = { exact: 8, approximate: 2 };
 /** The share of the agreement score that remains when one of the figures is doubtful. */
 const DOUBTFUL_AGREEMENT_WEIGHT = 0.5;
@@ -44,7 +44,7 @@ function getBounds({ value, resolution }: Candidate): [number, number] {
 }
 
 /** The relative gap between the displayed time and distance × pace; 0 when rounding explains it. */
-function measureError(distance: Candidate, duration: Candidate, rate: Candidate, unit: Unit): number {
+export function measureError(distance: Candidate, duration: Candidate, rate: Candidate, unit: Unit): number {
   const [minDistance, maxDistance] = getBounds(distance);
   const [minDurationS, maxDurationS] = getBounds(duration);
   const [minRate, maxRate] = getBounds(rate);

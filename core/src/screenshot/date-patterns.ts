@@ -19,7 +19,7 @@ export interface ClockMatch {
   isUnmistakable: boolean;
   /** True when a lost "pm" would change the time. */
   dependsOnPeriod: boolean;
-  /** True for "16:33 pm", which has a misread digit. */
+  /** True for "16:33 pm" and "0:06 am", which have a misread digit. */
   contradictsPeriod: boolean;
 }
 
@@ -140,6 +140,7 @@ export function matchClock(line: string): ClockMatch | undefined {
     secondOfDay: hourOfDay * 3600 + Number(minute) * 60 + Number(second),
     isUnmistakable: hasPeriod || range !== undefined,
     dependsOnPeriod: !hasPeriod && hour <= 12 && !hourText.startsWith("0"),
-    contradictsPeriod: hasPeriod && hour > 12 && !(prefix && isPm),
+    contradictsPeriod:
+      (hasPeriod && hour > 12 && !(prefix && isPm)) || (suffix !== undefined && hourText === "0"),
   };
 }

@@ -1,10 +1,19 @@
 // Decides which selected figures the runner must confirm. A wrong value without a flag is the worst outcome.
-import { getHeightRatio, hasDifferentValue, MIN_RIVAL_HEIGHT_RATIO, type Candidate } from "./candidates";
+import {
+  DOMINANT_HEIGHT_RATIO,
+  getHeightRatio,
+  hasDifferentValue,
+  MIN_RIVAL_HEIGHT_RATIO,
+  type Candidate,
+} from "./candidates";
 import { getPaceSPerKm, isDoubtful, isVerified, type Combination } from "./combinations";
+import { mayHaveMisreadDigit } from "./misread-digits";
+import type { PageAnalysis } from "./page-analysis";
 import type { PageLine } from "./page-line";
 import type { Figure } from "./regions";
-import { isCredible, MAX_RUNNING_PACE_S, MIN_MOVING_SHARE } from "./selection";
-import { showsSeveralRuns, type PageAnalysis } from "./several-runs";
+import { isCredible, MAX_RUNNING_PACE_S, MIN_MOVING_SHARE, MIN_PEER_HEIGHT_RATIO } from "./selection";
+import { showsSeveralRuns } from "./several-runs";
+import { hasPaceNotation } from "./tokens";
 import { OTHER_SPORT_PATTERN, RUN_PATTERN } from "./vocabulary";
 
 export type FigureFlag = "unreadable" | "unconfirmed" | "unit-unknown" | "several-runs" | "not-a-run";
@@ -16,7 +25,8 @@ const RUNNING_PACES_S_PER_KM = {
   speed: { min: 240, max: 540 },
 };
 const STEP_COUNT_PATTERN = /^\d\d?[., ]?\d{3} ?(?:$|[^\d:.,' ])/;
-const DOMINANT_HEIGHT_RATIO = 1.25;
+/** In kilometres or miles. Over a longer distance, the time is well above any pace of the run. */
+const MAX_SHORT_DISTANCE = 1.3;
 const HEADLINE_HEIGHT_RATIO = 1.5;
 
 function isOtherSport(selected: Combination, lines: readonly PageLine[]): boolean {
@@ -54,13 +64,13 @@ function isDominated(selected: Candidate, others: readonly Candidate[]): boolean
 
 /** The run's distance is the headline if there is one, and is not in metres if another is in kilometres. */
 function hasLikelierDistance(selected: Candidate, distances: readonly Candidate[]): boolean {
-  return distances.some(
-    (other) =>
-      isCredible(other) &&
-      hasDifferentValue(other, selected) &&
-      (getHeightRatio(other, selected) >= HEADLINE_HEIGHT_RATIO ||
-        (selected.figure.unit === "m" && other.unit !== undefined && other.figure.unit !== "m")),
-  );
+  return distances.some((other) => {
+    if (!hasDifferentValue(other, selected)) return false;
+    const isInLargerUnit =
+      selected.figure.unit === "m" && other.unit !== undefined && other.figure.unit !== "m";
+    if (other.figure.region === "period-totals") return isInLargerUnit;
+    return isCredible(other) && (isInLargerUnit || getHeightRatio(other, selected) >= HEADLINE_HEIGHT_RATIO);
+  });
 }
 
 /** A short run's time and its paces look alike, and primes are the usual notation of a pace. */
@@ -69,6 +79,23 @@ function mayBePace({ duration, rate }: Combination, durations: readonly Candidat
   const isLikelierTime = (other: Candidate) =>
     isCredible(other) && other.figure.shape !== "primed" && other.figure !== rate?.figure;
   return !rate?.isIdentified || durations.some(isLikelierTime);
+}
+
+/** Near 1 km or mile, a best pace or a time of day can fit as the run's time, and so can the true time. */
+function hasRivalShortTime(
+  { distance, duration }: Combination,
+  combinations: readonly Combination[],
+): boolean {
+  if (duration.isIdentified || !hasPaceNotation(duration.figure) || distance.value > MAX_SHORT_DISTANCE)
+    return false;
+  return combinations.some(
+    (other) =>
+      other.distance === distance &&
+      other.agreement !== undefined &&
+      !isDoubtful(other.duration) &&
+      other.duration.figure.role !== "elapsed" &&
+      hasDifferentValue(other.duration, duration),
+  );
 }
 
 /** True when a shorter time that has lost its separator fits the pace too: the selected one may be elapsed time. */
@@ -85,6 +112,17 @@ function hasGarbledMovingTime(selected: Combination, combinations: readonly Comb
   );
 }
 
+/** True when the label of moving time is on another figure: that time, garbled, or its neighbour if it was lost. */
+function hasTimeLabelElsewhere({ duration, rate }: Combination, figures: readonly Figure[]): boolean {
+  const labelledFigures = figures.filter(
+    (figure) => figure.role === "duration" && !figure.region && figure !== rate?.figure,
+  );
+  if (duration.figure.role === "elapsed") return labelledFigures.length > 0;
+  return (
+    duration.figure.role === undefined && labelledFigures.some(({ line }) => /^\d[0-5]\d$/.test(line.text))
+  );
+}
+
 /** True when another time on the page may be the moving time, although the pace agrees with this one. */
 function mayIncludePauses({ distance, duration, rate }: Combination, page: PageAnalysis): boolean {
   const { role, shape } = duration.figure;
@@ -97,8 +135,9 @@ function mayIncludePauses({ distance, duration, rate }: Combination, page: PageA
   return page.candidates.durations.some((other) => {
     const isShorter = other.fidelity === "literal" && !isDoubtful(other) && other.value < duration.value;
     if (!isShorter || (role === "duration" && other.figure.role !== "duration")) return false;
-    if (role === "elapsed" && other.figure.role === "duration") return true;
     if (other.figure === rate?.figure || recordTimes.includes(other)) return false;
+    // Without a label, a time in smaller type is a time of day or a marker on a map.
+    if (!other.isIdentified && getHeightRatio(other, duration) < MIN_PEER_HEIGHT_RATIO) return false;
     return other.figure.shape === shape && other.value >= duration.value * MIN_MOVING_SHARE;
   });
 }
@@ -125,7 +164,9 @@ function isConfirmed(selected: Combination, page: PageAnalysis): boolean {
   if (!isVerified(selected)) return false;
   // One kilometre's time equals its pace, so any lap agrees with itself.
   if (distance.value === 1) return false;
-  if (mayBePace(selected, candidates.durations)) return false;
+  if (mayBePace(selected, candidates.durations) || hasRivalShortTime(selected, combinations)) return false;
+  if (mayHaveMisreadDigit(selected, candidates) || hasTimeLabelElsewhere(selected, page.figures))
+    return false;
   if (mayIncludePauses(selected, page) || hasSecondTiming(selected, combinations)) return false;
   if (hasGarbledMovingTime(selected, combinations) || hasLikelierDistance(distance, candidates.distances))
     return false;

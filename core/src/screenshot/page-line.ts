@@ -5,6 +5,12 @@ import type { TextFrame, TextLine } from "./text-line";
 
 /** Longer lines are prose, and the limit bounds the cost of matching. */
 const MAX_LINE_LENGTH = 160;
+/** Dates whose words were misread, lost or are in an unknown language: `2025%9h26h`, `5. brezna 2026 v`. */
+const GARBLED_YEAR_FIRST = "\\W*20[1-3]\\d\\D{0,8}\\d\\d?\\D{0,3}\\d[^:]{0,12}";
+const GARBLED_YEAR_LAST = "\\D*\\d\\d?[^\\d:']{1,16}20[1-3]\\d\\D{1,8}\\d?";
+const GARBLED_START_PATTERN = new RegExp(
+  `^(?:${GARBLED_YEAR_FIRST}|${GARBLED_YEAR_LAST})\\d:[0-5]\\d(?::[0-5]\\d)?`,
+);
 
 export interface PageLine {
   /** Normalised and lower-cased. */
@@ -14,6 +20,8 @@ export interface PageLine {
   frame: TextFrame;
   date?: DateMatch;
   clock?: ClockMatch;
+  /** True when the line certainly holds a time of day, even one whose date is illegible. */
+  hasTimeOfDay: boolean;
 }
 
 function maskText(text: string, part: string): string {
@@ -28,6 +36,8 @@ export function createPageLine(line: TextLine): PageLine {
   const clockText = date ? textWithoutDate.replace(/\b(\d\d?)[.h](\d\d)\b(?! ?(km|mi))/g, "$1:$2") : text;
   const clock = matchClock(clockText);
   const isTimeOfDay = clock !== undefined && (clock.isUnmistakable || date !== undefined);
-  const figureText = isTimeOfDay ? maskText(clockText, clock.text) : textWithoutDate;
-  return { text, figureText, frame: line.frame, date, clock };
+  const garbledStart = date ? undefined : GARBLED_START_PATTERN.exec(text)?.[0];
+  const timeOfDayText = garbledStart ?? (isTimeOfDay ? clock.text : undefined);
+  const figureText = timeOfDayText ? maskText(clockText, timeOfDayText) : textWithoutDate;
+  return { text, figureText, frame: line.frame, date, clock, hasTimeOfDay: timeOfDayText !== undefined };
 }

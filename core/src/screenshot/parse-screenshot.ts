@@ -2,23 +2,20 @@
 import type { Size } from "../math";
 import { METERS_PER_UNIT, type RunTotals, type Unit } from "../runs/run";
 import { listCandidates } from "./candidates";
-import { getDistanceM, isDoubtful, rankCombinations, type Combination } from "./combinations";
+import { getDistanceM, isDoubtful, rankCombinations } from "./combinations";
 import { findFlag, type FigureFlag } from "./flags";
 import { attachLabels } from "./labels";
-import { createPageLine, type PageLine } from "./page-line";
+import { createPageLine } from "./page-line";
+import { findPageUnit, isUnitEvident } from "./page-unit";
 import { assignRegions, isInStatusBar } from "./regions";
 import { selectFigures } from "./selection";
 import { readStartTime, type PictureTime, type StartReading } from "./start-time";
 import type { TextFrame, TextLine } from "./text-line";
 import { scanTokens } from "./tokens";
-import { findUnit } from "./units";
-import { ENGLISH_PATTERN } from "./vocabulary";
 
 /** Bounds the work on a picture of a dense document. */
 const MAX_LINE_COUNT = 600;
 const MAX_TOKEN_COUNT = 600;
-/** Paces that few runners hold over a mile: any of them, and those whose app is not in English. */
-const MIN_MILE_PACE_S = { english: 300, otherLanguage: 435 };
 
 export interface Screenshot extends Size {
   lines: readonly TextLine[];
@@ -46,21 +43,6 @@ export interface ScreenshotReading {
 }
 
 const UNREADABLE: FigureReading = { value: null, flag: "unreadable", frame: null };
-
-/** The one unit that the page names anywhere, as in a map marker or a table heading. */
-function findPageUnit(lines: readonly PageLine[]): Unit | undefined {
-  const units = lines.map(({ text }) => findUnit(text));
-  const hasKm = units.some((unit) => unit?.includes("km"));
-  const hasMiles = units.some((unit) => unit?.includes("mi") || unit === "mph");
-  if (hasKm === hasMiles) return undefined;
-  return hasKm ? "km" : "mi";
-}
-
-function isUnitEvident({ distance, duration, rate, unit }: Combination, lines: readonly PageLine[]): boolean {
-  if (distance.unit ?? rate?.unit ?? findPageUnit(lines)) return true;
-  const language = lines.some(({ text }) => ENGLISH_PATTERN.test(text)) ? "english" : "otherLanguage";
-  return unit === "km" && duration.value / distance.value < MIN_MILE_PACE_S[language];
-}
 
 export function parseScreenshot(screenshot: Screenshot, options: ParseOptions): ScreenshotReading {
   const lines = screenshot.lines

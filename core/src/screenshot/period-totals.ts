@@ -10,14 +10,19 @@ import {
 } from "./geometry";
 import type { LabelledToken } from "./labels";
 import type { PageLine } from "./page-line";
+import { listDurationReadings } from "./readings";
 import type { TextFrame } from "./text-line";
 import { PERIOD_PATTERN } from "./vocabulary";
 
 /** A longer line that mentions a week is a caption. */
 const MAX_HEADING_LENGTH = 32;
+/** The headings of a lap table are short and evenly spaced too. */
+const TABLE_HEADING_PATTERN = /^(km|[bs]pm)$/;
 const MIN_WEEKDAY_COUNT = 5;
 const WEEKDAY_SPACING_TOLERANCE = 0.35;
 const MAX_COUNT_HEIGHT_MISMATCH = 1.4;
+/** With less time per run, the "count" is another figure, such as an elevation that has lost its unit. */
+const MIN_MEAN_RUN_DURATION_S = 15 * 60;
 /** Multiplies the gap to a distance on the less usual side of a marker. */
 const WRONG_SIDE_FACTOR = 8;
 
@@ -28,8 +33,10 @@ interface PeriodMarker {
 
 /** In any language, the axis of a weekly chart is a row of short words. Misread text is not evenly spaced. */
 function listWeekdayAxes(lines: readonly PageLine[]): PageLine[] {
-  const shortWordLines = lines.filter(({ text }) =>
-    /^(?:[a-z\u0100-\u1fff\u3040-\ud7ff]\S{0,2}(?: |$))+$/.test(text),
+  const shortWordLines = lines.filter(
+    ({ text }) =>
+      /^(?:[a-z\u0100-\u1fff\u3040-\ud7ff]\S{0,2}\.?(?: |$))+$/.test(text) &&
+      !TABLE_HEADING_PATTERN.test(text),
   );
   return shortWordLines.filter(({ text, frame }) => {
     const centers = shortWordLines
@@ -57,7 +64,10 @@ function isRunCount({ role, line, unit, frame }: LabelledToken, tokens: readonly
     /^\d+$/.test(line.text) &&
     (startsRow || endsShortRow) &&
     row.every((token) => measureHeightMismatch(token.frame, frame) <= MAX_COUNT_HEIGHT_MISMATCH) &&
-    row.some(({ shape }) => shape.startsWith("hours"))
+    row
+      .filter(({ shape }) => shape.startsWith("hours"))
+      .flatMap(listDurationReadings)
+      .some(({ value }) => value >= Number(line.text) * MIN_MEAN_RUN_DURATION_S)
   );
 }
 

@@ -18,6 +18,8 @@ const MAX_STATUS_TEXT_HEIGHT = 0.065;
 const MAX_SIMILAR_HEIGHT_RATIO = 1.3;
 /** In multiples of the text height; it spans one unrecognised row. */
 const MAX_TABLE_ROW_GAP = 5;
+const MAX_ADJACENT_ROW_GAP = 2;
+const MAX_CELL_HEIGHT_RATIO = 1.5;
 const MIN_SERIES_LENGTH = 3;
 
 export type Region = "status-bar" | "table" | "axis" | "map" | "period-totals";
@@ -73,7 +75,9 @@ function listTableCells(tokens: readonly LabelledToken[]): LabelledToken[] {
 /** A table of one or two laps is too short to show as columns, but its rows start with the lap's number. */
 function listNumberedRowCells(tokens: readonly LabelledToken[]): LabelledToken[] {
   return tokens
-    .filter(({ line, role, unit }) => /^[123]$/.test(line.text) && !unit && (role ?? "partial") === "partial")
+    .filter(
+      ({ line, role, unit }) => /^\W*[123]\W*$/.test(line.text) && !unit && (role ?? "partial") === "partial",
+    )
     .flatMap(({ frame }) => {
       const row = tokens.filter((token) => isSameRow(token.frame, frame));
       const isLapRow = row.every(
@@ -81,6 +85,41 @@ function listNumberedRowCells(tokens: readonly LabelledToken[]): LabelledToken[]
       );
       return isLapRow && row.length >= MIN_SERIES_LENGTH ? row : [];
     });
+}
+
+/** A misread cell no longer resembles its column, but it still stands between or beside the cells of its row. */
+function listMisreadCells(
+  tokens: readonly LabelledToken[],
+  cells: readonly LabelledToken[],
+): LabelledToken[] {
+  return tokens.filter(({ frame }) => {
+    const row = cells.filter(
+      (cell) => isSameRow(cell.frame, frame) && frame.height < cell.frame.height * MAX_CELL_HEIGHT_RATIO,
+    );
+    return row.length >= MIN_SERIES_LENGTH;
+  });
+}
+
+/** A lap that has lost its number repeats the columns of the row above. */
+function listUnnumberedRowCells(
+  tokens: readonly LabelledToken[],
+  cells: readonly LabelledToken[],
+): LabelledToken[] {
+  const alignedTokens = tokens.filter(
+    (token) =>
+      !token.role &&
+      !token.unit &&
+      cells.some(
+        (cell) =>
+          cell.frame.top < token.frame.top &&
+          isSimilar(cell, token) &&
+          isSameColumn(cell.frame, token.frame) &&
+          measureVerticalGap(cell.frame, token.frame) <= token.frame.height * MAX_ADJACENT_ROW_GAP,
+      ),
+  );
+  return alignedTokens.filter(
+    ({ frame }) => alignedTokens.filter((other) => isSameRow(other.frame, frame)).length >= MIN_SERIES_LENGTH,
+  );
 }
 
 function getOrdinalValue({ shape, parts }: LabelledToken): number {
@@ -121,7 +160,12 @@ export function assignRegions(
   lines: readonly PageLine[],
   size: Size,
 ): Figure[] {
-  const tableCells = new Set([...listTableCells(tokens), ...listNumberedRowCells(tokens)]);
+  const regularCells = [...new Set([...listTableCells(tokens), ...listNumberedRowCells(tokens)])];
+  const tableCells = new Set([
+    ...regularCells,
+    ...listMisreadCells(tokens, regularCells),
+    ...listUnnumberedRowCells(tokens, regularCells),
+  ]);
 
   const mapMarkers = tokens.filter(
     ({ line, role }) => /^\d\d? ?(km|mi)$/.test(line.text) && role !== "distance",

@@ -5,7 +5,8 @@ import { findMinimum } from "./geometry";
 
 /** A time that is shorter than this share of another is not the same run without its pauses. */
 export const MIN_MOVING_SHARE = 0.75;
-const MIN_PEER_HEIGHT_RATIO = 0.7;
+/** Figures of one type size are recognised with heights down to this ratio. */
+export const MIN_PEER_HEIGHT_RATIO = 0.7;
 /** Below this, a figure such as 6'04" is a pace unless the arithmetic says otherwise. */
 export const MAX_RUNNING_PACE_S = 15 * 60;
 

@@ -8,16 +8,14 @@ import type { CalendarDay, DateMatch } from "./date-patterns";
 import { findMinimum, isSameRow, measureGap } from "./geometry";
 import type { PageLine } from "./page-line";
 import type { TextFrame } from "./text-line";
+import { WEEKDAY_PATTERNS } from "./vocabulary";
 
 /** In multiples of the date's height. */
 const MAX_CLOCK_GAP = 2;
 /** An older date may have a misread year or, if it has none, belong to any year. */
 const MAX_AGE_DAYS = { withYear: 365, withoutYear: 21 };
-/** The day of "8/121:24" is 1 or 12, and the letters in "uml5:29" and "7/1s" may be digits. */
-const AMBIGUOUS_DIGITS_PATTERN = /(\D[1-3][0-2]|[il])\d:\d\d|[-/.]\d[bsz]\b/;
-const WEEKDAY_PATTERNS = ["sun", "mon", "tue(s)?", "wed(nes)?", "thu(rs)?", "fri", "sat(ur)?"].map(
-  (stem) => new RegExp(`\\b${stem}(day)?(?![a-z])`),
-);
+/** The day of "8/121:24" is 1 or 12, and the letters in "uml5:29", "jeudil7sept" and "7/1s" may be digits. */
+const AMBIGUOUS_DIGITS_PATTERN = /(\D[1-3][0-2]|[il])\d:\d\d|[-/.]\d[bsz]\b|^\D{4,}[il]\d\.?[a-z]{3}/;
 
 /** `estimated`: the text has no date. `uncertain`: it has only part of the start, or several readings. */
 export type StartFlag = "estimated" | "uncertain";

@@ -25,6 +25,8 @@ export interface Token {
   shape: TokenShape;
   /** The digit groups, most significant first. */
   parts: string[];
+  /** True for `52m 30s`, as opposed to `52:30`. */
+  isWorded: boolean;
   unit?: FigureUnit;
   /** The text between the previous figure and this one. */
   prefix: string;
@@ -45,7 +47,7 @@ const FRACTION = `(?:[.,]\\d{1,2}${CELL_END})?`;
 const SHAPE_SOURCES: [TokenShape, string][] = [
   ["hours-minutes-seconds", `${HOURS}(\\d{1,2})${MINUTE_UNIT}(\\d{1,2}) ?(?:${SECOND_WORDS})(?![a-z])`],
   ["hours-minutes-seconds", `(\\d{1,3})(?:[:'°]|h ?)${SIXTY}[:'](\\d\\d)${FRACTION}"?`],
-  ["hours-minutes-seconds", `(\\d{1,2})[.,]${SIXTY}[.:']${SIXTY}${CELL_END}`],
+  ["hours-minutes-seconds", `(\\d{1,2})[.,]${SIXTY}[.:']${SIXTY}(?:\\.\\d)?${CELL_END}`],
   ["hours-minutes", `${HOURS}([0-5]?\\d)(?: ?(?:${MINUTE_WORDS})(?![a-z])|$)`],
   ["minutes-seconds", `(\\d{1,3})${MINUTE_UNIT}(\\d\\d?)(?: ?(?:${SECOND_WORDS})(?![a-z])|$)`],
   ["stopwatch", `(\\d{1,2}):${SIXTY}[.,]?(\\d\\d)${CELL_END}`],
@@ -67,6 +69,11 @@ function matchFigure(text: string): { shape: TokenShape; parts: string[]; length
   return undefined;
 }
 
+/** True for `5:15` and `5'15"`, which write both paces and short times. */
+export function hasPaceNotation({ shape, isWorded }: Token): boolean {
+  return shape === "primed" || (shape === "minutes-seconds" && !isWorded);
+}
+
 export function scanTokens(line: PageLine): Token[] {
   const text = line.figureText;
   const tokens: Token[] = [];
@@ -80,6 +87,7 @@ export function scanTokens(line: PageLine): Token[] {
     tokens.push({
       shape: figure.shape,
       parts: figure.parts.map((part) => part.replace(/\D/g, "")),
+      isWorded: /[^\d:.,'"°* ]/.test(text.slice(start, start + figure.length)),
       unit: unitMatch?.unit,
       prefix: text.slice(previousEnd, start),
       suffix: /\d/.test(remainder) ? "" : remainder.trim(),

@@ -23,6 +23,7 @@ const ROLE_PATTERNS: [LabelRole, RegExp][] = [
     joinPatterns(
       /best|fastest|slowest|longest|\bma(x|ks)|re[ck]or|\bp[rb]\b|\blap\b|goal|target|remaining|predict/,
       /adjusted|\bgap\b|effort|current|schnellst|meilleur|mejor|melhor|miglior|snelst|najlep|ziel|obje[ct]/,
+      /terbaik|tercepat/,
       /最[速快佳高大]|ベスト|目[標标]|최[고대]|목표|лучш|рекорд|макс|цель/,
     ),
   ],
@@ -72,7 +73,7 @@ export function findLabelRole(text: string): LabelRole | undefined {
 /** Heads the totals of a week, a month or a year. */
 export const PERIOD_PATTERN = joinPatterns(
   /week(?!end|day| ?\d)|month|\byear|all.?time|^all$|lifetime|totals|statisti|woche|monat|\bjahr|semaine|\bmois\b/,
-  /semana|\bmes\b|settiman|\bmese\b|maand|tydzien|tygod|miesiac|vecka|hafta|minggu ini|bulan|недел|месяц/,
+  /semana|\bmes\b|settiman|\bmese\b|maand|tydzien|tygod|miesiac|vecka|hafta|minggu ?ini|bulan|(?<!по)недел|месяц/,
   /tyden|mesic|\bheten\b|\bheti\b|honap|viikko|\bu[gk]en?\b|maned|manad|saptaman|\btuan\b|สัปดาห์|εβδομ/,
   /[今本先上][週周月年]|[週月年]間|累[计計][距里跑]|^[週周月年주월년]$|이번 ?[주달]|[주월연]간|누적|^(전체|すべて)$|^20\d\d ?[年년] ?\d+ ?[月월]$/,
 );
@@ -87,6 +88,17 @@ export const OTHER_SPORT_PATTERN = joinPatterns(
   /\bvelo\b|marche\b|randonn|ciclis|\bbici|pedal|camin[ah]|cammin|fiets|wandel|rower|sepeda|велос|ходьб/,
   /サイクリング|ライド|ウォーキング|[骑騎]行|步行|健走|徒步|游泳|자전거|사이클|라이딩|걷기|수영/,
 );
+
+/** Indexed like `Date.getDay`. */
+export const WEEKDAY_PATTERNS = [
+  "sun(day)?|sonntag|zondag|dimanche|domingo|domenica|niedziela|воскресенье|minggu|vasarnap|日曜|星期[日天]|일요일",
+  "mon(day)?|montag|maandag|lundi|lunes|lunedi|segunda|poniedziałek|понедельник|senin|hetfo|月曜|星期一|월요일",
+  "tue(s|sday)?|dienstag|dinsdag|mardi|martes|martedi|terca|wtorek|вторник|selasa|kedd|火曜|星期二|화요일",
+  "wed(nesday)?|mittwoch|woensdag|mercredi|miercoles|mercoledi|quarta|sroda|среда|rabu|szerda|水曜|星期三|수요일",
+  "thu(rs|rsday)?|donnerstag|donderdag|jeudi|jueves|giovedi|quinta|czwartek|четверг|kamis|csutortok|木曜|星期四|목요일",
+  "fri(day)?|freitag|vrijdag|vendredi|viernes|venerdi|sexta|piatek|пятница|jumat|pentek|金曜|星期五|금요일",
+  "sat(urday)?|samstag|zaterdag|samedi|sabado|sabato|sobota|суббота|sabtu|szombat|土曜|星期六|토요일",
+].map((source) => new RegExp(`(?<![a-z])(?:${source})(?![a-z])`));
 
 /** Miles are in everyday use only where English is. */
 export const ENGLISH_PATTERN = /\b(time|pace|distance|duration|calories|run|avg)\b|\d ?at ?\d|\d ?[ap]m\b/;

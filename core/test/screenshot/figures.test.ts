@@ -46,6 +46,18 @@ describe("notations", () => {
     expect(parseRows([row])).toMatchObject(createUnflagged(10_000, 3150));
   });
 
+  test.each([
+    ["8.0Tkm | 54:37 | 6'49\"", 8010, 3277],
+    ["1,8Skn | 9min8s | 4'56\"/km", 1850, 548],
+    ["14,1 km | 1.09:19.9 | 4:55 /km", 14_100, 4159],
+  ])("recovers the last digit or the hours in %j", (row, distanceM, durationS) => {
+    expect(parseRows([row])).toMatchObject(createUnflagged(distanceM, durationS));
+  });
+
+  test.each(["2026/12/19 19:28", "53 m"])("takes %j as evidence of kilometres", (row) => {
+    expect(parseRows([row, "2.37 | 00:21:24 | 09'02\""])).toMatchObject(createUnflagged(2370, 1284));
+  });
+
   test("takes the unit from the label", () => {
     const reading = parseRows(["Distance (mi) | Time | Pace", "6.21 | 52:30 | 8:27"]);
     expect(reading).toMatchObject({ ...createUnflagged(9994, 3150), unit: "mi" });
@@ -74,6 +86,14 @@ describe("misleading figures", () => {
     ["a label that was misread as digits", ["# 14021 57"]],
     ["totals that end with a count of runs", ["32.50 km | 3:02:00 | 4"]],
     ["elapsed time in larger type", ["Elapsed Time", "# 58:10"]],
+    ["a start whose date is garbled", ["2025%9H26H 06:51:00"]],
+    ["a Russian Monday, which contains the word for week", ["понедельник, 4 января"]],
+    [
+      "totals over weekdays with full stops",
+      ["32.50 km | 3:02:00 | 5:36 /km", "lun. | mar. | mer. | jeu. | ven."],
+    ],
+    ["an Indonesian best pace", ["Pace Terbaik", "4:10 /km"]],
+    ["the short headings of a lap table", ["km | 거리 | 시간 | 속도 | bpm"]],
     ["chart axes", ["0:00 | 10:00 | 20:00 | 30:00", "2.0 | 4.0 | 6.0", "5:00"]],
   ])("ignores %s", (_description, rows) => {
     expect(parseRows([...rows, SUMMARY])).toMatchObject(createUnflagged(10_000, 3150));
@@ -96,6 +116,33 @@ describe("misleading figures", () => {
   test("does not take a long run with a title for totals", () => {
     const reading = parseRows(["Morning Run", "32.50 km | 3:02:00 | 5:36 /km"]);
     expect(reading).toMatchObject(createUnflagged(32_500, 10_920));
+  });
+
+  test("does not take a time of day in small type for the moving time", () => {
+    expect(parseRows(["7:30", "# 1.48km", "# 6'00\" | 08:53"])).toMatchObject(createUnflagged(1480, 533));
+  });
+
+  test("does not take an elevation without its unit for a count of runs", () => {
+    expect(parseRows(["0:52:30 | 10.00 km | 8", "5:15 /km"])).toMatchObject(createUnflagged(10_000, 3150));
+  });
+
+  test("does not take a 5 km record in miles for a second run", () => {
+    const reading = parseRows(["# 6.23 mi", "1:12:43 | 11:40 /mi", "3.11 mi | 35:44 | 11:30 /mi"]);
+    expect(reading).toMatchObject(createUnflagged(10_026, 4363));
+  });
+
+  test.each(["20254 8% 7% 10:00", "5. března 2026 v 12:12"])(
+    "never fills the time from the start in %j",
+    (row) => {
+      expect(parseRows([row, "2.52 km"]).durationS.value).toBeNull();
+    },
+  );
+
+  test("never fills the distance from a misread cell of a lap table", () => {
+    const laps = ["5:06", "4:56", "4:45", "4:41", "5.01"].map(
+      (time, index) => `${index + 11} | ${time} | 5'00\" | 14${index}`,
+    );
+    expect(parseRows(laps).distanceM.value).toBeNull();
   });
 
   test("never fills the time from the status bar's clock", () => {
@@ -163,6 +210,64 @@ describe("flags", () => {
       "a ride's Portuguese labels",
       ["Pedalada", "8,00 km | 26:40 | 18,0 km/h", "Tempo decorrido"],
       "not-a-run",
+    ],
+    ["a second run's time above its pace", ["21:07", "6:54", SUMMARY], "several-runs"],
+    ["a second run's time in larger type", ["# 21:07", SUMMARY], "several-runs"],
+    ["a second labelled pace", [SUMMARY, "Duration | Pace", "58:10 | 7:14 /km"], "several-runs"],
+    ["a second run with a lost colon", ["8,84 | 3701 | 4'11\"", "5,03 km | 33:49 | 6'44\""], "several-runs"],
+    [
+      "a round distance too slow for a record",
+      ["# 10.02 km", "46:21 | 4:37 /km", "5.00 km | 0:40:56 | 8:11 /km"],
+      "several-runs",
+    ],
+    ["a record under a longer run's time", ["1:13:41", "5.00 km | 34:50 | 6:58 /km"], "several-runs"],
+    [
+      "totals under a run's title and time",
+      ["Morning Run", "0:55:58", "32.50 km | 3:02:00 | 5:36 /km"],
+      "several-runs",
+    ],
+    [
+      "totals under a run of 1 km",
+      ["Run", "1.00 km | 3:42 | 3'42\"", "32.50 km | 3:02:00 | 5:36 /km"],
+      "several-runs",
+    ],
+    ["totals whose heading has lost its space", ["Mingguini", SUMMARY], "several-runs"],
+    ["starts on one day of two months", ["15/10/2026, 06:31", "15/03/2026, 06:56", SUMMARY], "several-runs"],
+    [
+      "two starts, one with a garbled date",
+      ["2026%10H13H 22:48", "2026. 04. 16. 12:00", SUMMARY],
+      "several-runs",
+    ],
+    ["one lap with a mark after its number", ["1 > | 0.91 | 7:30 | 8'14\""], "unconfirmed"],
+    [
+      "a lap that has lost its number",
+      ["1 | 1.00 | 6:45 | 6'45\"", " | 0.58 | 3:46 | 6'30\""],
+      "unconfirmed",
+    ],
+    ["a best pace that fits as the time", ["0.7 mi | 8 min 56 s", "11:54 | 07:54"], "unconfirmed"],
+    ["a letter for the last digit", ["8.1Tkm | 55:20 | 6'49\" /km"], "unconfirmed"],
+    [
+      "a speed that fits and a pace that does not",
+      ["16.68 km | 2:07:16 | 7:44 /km", "7.8 km/h"],
+      "unconfirmed",
+    ],
+    ["only a record's pace fitting", ["# 21.1 km", "1:52:20", "5.0 km | 26:41 | 5:20 /km"], "unconfirmed"],
+    ["a time axis that ends one digit off", [SUMMARY, "13:09 | 26:17 | 39:26 | 52:34"], "unconfirmed"],
+    [
+      "a distance axis that ends elsewhere",
+      ["19.45 km | 2h 12m | 6:46 /km", "4.9 | 9.8 | 14.7 | 19.6"],
+      "unconfirmed",
+    ],
+    ["a moving time with a misread hour", ["21.17 km | 7:00 /km | 1:28:26", "2:28:33"], "unconfirmed"],
+    [
+      "elapsed time and a lost moving time",
+      ["Distance | Elapsed Time | Pace", SUMMARY, "Moving Time", "165"],
+      "unconfirmed",
+    ],
+    [
+      "a short labelled time without its colon",
+      ["Distance | Moving Time | Pace", "1.5 km | 616 | 4:11 /km", "6:20"],
+      "unconfirmed",
     ],
     ["a ride's speed", ["24.54 km | 48:57 | 30.1 km/h"], "not-a-run"],
     ["a walk's title", ["Outdoor Walk", "5.20 km | 49:24 | 9:30 /km"], "not-a-run"],
