@@ -6,7 +6,10 @@ import { listComponents, type Component, type GreyImage } from "./components";
 
 /** Those of dark text apply to the negative. White text on a bright sky needs the highest. */
 const THRESHOLDS = { light: [70, 115, 160, 200, 222, 240], dark: [50, 110, 165, 215] };
+/** These separate pure white from the palest parts of a photo, and from a watermark under it. */
+const WHITE_THRESHOLDS = [232, 246];
 const GLYPH_HEIGHT_RANGE = { min: 14, max: 400 };
+const MIN_FIGURE_COMPONENT_COUNT = 3;
 const MIN_GLYPH_CONTRAST = 25;
 /** Allows for glyphs that touch. */
 const MAX_GLYPH_ASPECT_RATIO = 3;
@@ -96,11 +99,21 @@ function listRegions(image: GreyImage, threshold: number): TextRegion[] {
   });
 }
 
+function sortByScore(regions: readonly TextRegion[]): TextRegion[] {
+  return regions.toSorted((first, second) => second.score - first.score);
+}
+
 /** Sorted by descending score. A line is listed once for each threshold that separates it from its background. */
 export function detectText(image: GreyImage): TextRegion[] {
   const negative = { ...image, pixels: image.pixels.map((value) => 255 - value) };
-  return [
+  return sortByScore([
     ...THRESHOLDS.light.flatMap((threshold) => listRegions(image, threshold)),
     ...THRESHOLDS.dark.flatMap((threshold) => listRegions(negative, threshold)),
-  ].sort((first, second) => second.score - first.score);
+  ]);
+}
+
+/** The lines of pure white that are long enough to hold a figure, sorted by descending score. */
+export function detectWhiteText(image: GreyImage): TextRegion[] {
+  const regions = WHITE_THRESHOLDS.flatMap((threshold) => listRegions(image, threshold));
+  return sortByScore(regions.filter(({ components }) => components.length >= MIN_FIGURE_COMPONENT_COUNT));
 }

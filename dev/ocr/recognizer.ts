@@ -9,7 +9,8 @@ import {
 } from "@kilosnap/core/screenshot/geometry";
 import type { TextFrame, TextLine } from "@kilosnap/core/screenshot/text-line";
 import { createWorker, OEM, PSM, type Worker } from "tesseract.js";
-import { detectText, getBoundingFrame, type TextRegion } from "./detect-text";
+import type { GreyImage } from "./components";
+import { detectText, detectWhiteText, getBoundingFrame, type TextRegion } from "./detect-text";
 import { decodePicture, drawRegion } from "./prepare-picture";
 
 const DATA_PACKAGE_PATH = createRequire(import.meta.url).resolve("@tesseract.js-data/eng/package.json");
@@ -20,6 +21,11 @@ const FINAL_CONFIDENCE = 85;
 /** One horizontal scale per attempt, so that a retry does not repeat the same misreading. */
 const ATTEMPT_STRETCHES = [1, 0.8, 1.25];
 const MAX_REGION_COUNT = 90;
+const MAX_WHITE_REGION_COUNT = 16;
+const FIGURE_PATTERN = /\d[:.,']\d\d/;
+/** Figures with at most a short unit each. Such a reading outweighs a wider one with misread glyphs. */
+const CLEAN_FIGURE_PATTERN = /^(?:\d+(?:[:.,']\d\d?)+(?!\d)\D{0,5})+$/;
+const CLEAN_FIGURE_WEIGHT = 1.5;
 /** In multiples of the text height: a wider gap separates two cells. */
 const MAX_WORD_GAP = 1;
 
@@ -87,19 +93,32 @@ async function readRegions(worker: Worker, regions: readonly TextRegion[]): Prom
 }
 
 function isConfident({ text, confidence }: ScoredLine): boolean {
-  if (/\d[:.,']\d\d/.test(text)) return confidence >= MIN_CONFIDENCE.figure;
+  if (FIGURE_PATTERN.test(text)) return confidence >= MIN_CONFIDENCE.figure;
   return confidence >= MIN_CONFIDENCE[text.length <= 2 && /\d/.test(text) ? "shortNumber" : "other"];
 }
 
 /** Where attempts overlap, keeps the reading that is the most confident over the most width. */
 function mergeAttempts(lines: readonly ScoredLine[]): TextLine[] {
-  const getWeight = ({ confidence, frame }: ScoredLine) => confidence * Math.sqrt(frame.width);
+  const getWeight = ({ text, confidence, frame }: ScoredLine) =>
+    confidence * Math.sqrt(frame.width) * (CLEAN_FIGURE_PATTERN.test(text) ? CLEAN_FIGURE_WEIGHT : 1);
   const merged: TextLine[] = [];
   for (const line of lines.toSorted((first, second) => getWeight(second) - getWeight(first))) {
     const isCovered = merged.some(({ frame }) => isSameText(frame, line.frame));
     if (!isCovered && isConfident(line)) merged.push(line);
   }
   return merged;
+}
+
+/** Share cards draw pure white on a photo, whose pale parts join the glyphs at the thresholds that are tried first. */
+async function readImage(worker: Worker, image: GreyImage): Promise<TextLine[]> {
+  const lines = await readRegions(worker, detectText(image));
+  const finalLines = lines.filter(
+    ({ text, confidence }) => FIGURE_PATTERN.test(text) && confidence >= FINAL_CONFIDENCE,
+  );
+  const isUnread = ({ frame }: { frame: TextFrame }) =>
+    !finalLines.some((line) => isSameText(line.frame, frame));
+  const whiteLines = await readRegions(worker, detectWhiteText(image).slice(0, MAX_WHITE_REGION_COUNT));
+  return mergeAttempts([...lines, ...whiteLines.filter((line) => /\d/.test(line.text) && isUnread(line))]);
 }
 
 function scaleLine({ text, frame: { left, top, width, height } }: TextLine, scale: number): TextLine {
@@ -124,7 +143,7 @@ export async function createRecognizer() {
   return {
     async readPicture(picture: Buffer) {
       const { size, image } = await decodePicture(picture);
-      const lines = mergeAttempts(await readRegions(worker, detectText(image)));
+      const lines = await readImage(worker, image);
       return { ...size, lines: lines.map((line) => scaleLine(line, size.width / image.width)) };
     },
     terminate: () => worker.terminate(),

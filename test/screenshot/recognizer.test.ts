@@ -29,6 +29,10 @@ test.each([
     "inside a ring",
     `${drawBackground("black")}<circle cx="272" cy="300" r="100" fill="none" stroke="white" stroke-width="6"/>`,
   ],
+  [
+    "over a pale watermark",
+    `${drawBackground("#303030")}<text x="150" y="308" font-size="26" fill="#E2E2E2">Shot on a phone camera</text>`,
+  ],
   ["on a transparent sticker", ""],
 ])("reads white text %s", async (_description, background) => {
   expect(
