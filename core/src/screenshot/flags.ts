@@ -86,13 +86,14 @@ function hasRivalShortTime(
   { distance, duration }: Combination,
   combinations: readonly Combination[],
 ): boolean {
-  if (duration.isIdentified || !hasPaceNotation(duration.figure) || distance.value > MAX_SHORT_DISTANCE)
-    return false;
+  if (!hasPaceNotation(duration.figure) || distance.value > MAX_SHORT_DISTANCE) return false;
   return combinations.some(
     (other) =>
       other.distance === distance &&
       other.agreement !== undefined &&
       !isDoubtful(other.duration) &&
+      // "Tempo" labels both times and paces, so a label does not outweigh a notation that only times have.
+      !(duration.isIdentified && hasPaceNotation(other.duration.figure)) &&
       other.duration.figure.role !== "elapsed" &&
       hasDifferentValue(other.duration, duration),
   );

@@ -27,6 +27,8 @@ const WORDED_FIGURE = new RegExp(
 const WHOLE_FIGURE = /\b[\dOIl]{2,4}\b/g;
 /** A leading 1 in a date that has lost its spaces (`l5May2026atl8:17`). */
 const JOINED_LEADING_ONE = /(?<=\b|\dat)[Il](?=\d)/g;
+/** A zero inside a run of joined digits (`17May2O2607:15`). */
+const JOINED_INNER_ZERO = /(?<=\d)O(?=\d)/g;
 /** An italic 1 at the end of a distance (`8.0Tkm`). In `8.1Tkm` one glyph may have been read twice. */
 const ITALIC_FINAL_ONE = /(?<=\d[.,][02-9])T(?= ?(?:[kK][mM]|[mM][iI]|$))/g;
 
@@ -42,6 +44,7 @@ export function normalizeLine(text: string): string {
     .replace(WORDED_FIGURE, replaceLookalikes)
     .replace(WHOLE_FIGURE, replaceLookalikes)
     .replace(JOINED_LEADING_ONE, "1")
+    .replace(JOINED_INNER_ZERO, "0")
     .replace(ITALIC_FINAL_ONE, "1")
     .toLowerCase()
     .replace(/(?<=\d[:']\d) (?=\d(?![\d:.,']))/g, "")

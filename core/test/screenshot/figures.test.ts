@@ -269,6 +269,16 @@ describe("flags", () => {
       ["Distance | Moving Time | Pace", "1.5 km | 616 | 4:11 /km", "6:20"],
       "unconfirmed",
     ],
+    [
+      "a best pace whose label also means time",
+      ["Idő | Legjobb tempó", "5m 6s | 04:59", "0,81 km | 9,6 km/h"],
+      "unconfirmed",
+    ],
+    [
+      "two starts, one with a letter in its year",
+      ["17lug2O2607:15", "3 giu 2026, 06:33", SUMMARY],
+      "several-runs",
+    ],
     ["a ride's speed", ["24.54 km | 48:57 | 30.1 km/h"], "not-a-run"],
     ["a walk's title", ["Outdoor Walk", "5.20 km | 49:24 | 9:30 /km"], "not-a-run"],
     ["a day's steps", ["# 14,578", SUMMARY], "not-a-run"],
