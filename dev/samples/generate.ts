@@ -3,10 +3,10 @@ import { existsSync } from "node:fs";
 import { mkdir, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
 import sharp from "sharp";
-import { writeThrowClip } from "../../bench/aura/throw-clip";
 import { writeAthleteClip } from "./athlete-clip";
 import { LANDSCAPE_NAMES, SCREENSHOT_LINES, SCREENSHOT_SIZE } from "./catalogue";
 import { renderRunnerPhoto, writeRunnerClip } from "./runner-media";
+import { writeThrowClip } from "./throw/throw-clip";
 
 export const SAMPLES_DIRECTORY = path.join(import.meta.dirname, "../.cache/samples");
 

@@ -7,7 +7,7 @@ import { findThrow } from "@kilosnap/server/vision/throw/find-throw";
 import type { ThrowQuery } from "@kilosnap/server/vision/throw/tracked-throw";
 import { beforeAll, describe, expect, test } from "vitest";
 import { type ClipScore, scoreClip } from "../../bench/aura/score";
-import { type ThrowClipOptions, writeThrowClip } from "../../bench/aura/throw-clip";
+import { type ThrowClipOptions, writeThrowClip } from "../../dev/samples/throw/throw-clip";
 import { getPercentile } from "../../bench/support/report";
 import { getItem } from "../../server/test/support/decode";
 import { createTestDirectory } from "../../server/test/support/directory";

@@ -1,7 +1,7 @@
 // Shoe Aura, from its filming guide to Preview, and the hint after no throw is found.
 import type { JobRequest } from "@kilosnap/core/api/jobs";
 import type { Page } from "@playwright/test";
-import { writeThrowClip } from "../../bench/aura/throw-clip";
+import { writeThrowClip } from "../../dev/samples/throw/throw-clip";
 import { getItem } from "../../server/test/support/decode";
 import {
   addVideo,
