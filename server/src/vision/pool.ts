@@ -1,4 +1,5 @@
 // Worker threads for CPU-bound vision work, which would otherwise block the event loop.
+import { setMaxListeners } from "node:events";
 import { availableParallelism } from "node:os";
 import { Piscina } from "piscina";
 
@@ -38,5 +39,9 @@ function getPool(): Piscina {
  * reports an expected failure in its result.
  */
 export function createTaskRunner<Handler extends TaskHandler>(moduleUrl: URL): TaskRunner<Handler> {
-  return (input, signal) => getPool().run(input, { filename: moduleUrl.href, signal });
+  return (input, signal) => {
+    // Every pending task of a job listens to its signal.
+    if (signal) setMaxListeners(Infinity, signal);
+    return getPool().run(input, { filename: moduleUrl.href, signal });
+  };
 }

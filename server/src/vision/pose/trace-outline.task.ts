@@ -20,18 +20,23 @@ function projectMask(maskLogits: Float32Array, region: Region, { width, height }
   const sine = (Math.sin(region.rotation) * MASK_SIDE) / region.width;
   const readLogit = (index: number) => clamp(maskLogits[index] ?? 0, -2 * CERTAIN_LOGIT, 2 * CERTAIN_LOGIT);
 
-  return new Float32Array(width * height).map((_, index) => {
-    const offsetX = (index % width) + 0.5 - region.center.x;
-    const offsetY = Math.floor(index / width) + 0.5 - region.center.y;
-    const column = offsetX * cosine + offsetY * sine + (MASK_SIDE - 1) / 2;
-    const row = offsetY * cosine - offsetX * sine + (MASK_SIDE - 1) / 2;
-    if (Math.min(column, row) < 0 || Math.max(column, row) >= MASK_SIDE - 1) return -CERTAIN_LOGIT;
+  const logits = new Float32Array(width * height).fill(-CERTAIN_LOGIT);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const offsetX = x + 0.5 - region.center.x;
+      const offsetY = y + 0.5 - region.center.y;
+      const column = offsetX * cosine + offsetY * sine + (MASK_SIDE - 1) / 2;
+      const row = offsetY * cosine - offsetX * sine + (MASK_SIDE - 1) / 2;
+      if (Math.min(column, row) < 0 || Math.max(column, row) >= MASK_SIDE - 1) continue;
 
-    const maskIndex = Math.floor(row) * MASK_SIDE + Math.floor(column);
-    const upper = lerp(readLogit(maskIndex), readLogit(maskIndex + 1), column % 1);
-    const lower = lerp(readLogit(maskIndex + MASK_SIDE), readLogit(maskIndex + MASK_SIDE + 1), column % 1);
-    return lerp(upper, lower, row % 1);
-  });
+      const maskIndex = Math.floor(row) * MASK_SIDE + Math.floor(column);
+      const weightX = column - Math.floor(column);
+      const upper = lerp(readLogit(maskIndex), readLogit(maskIndex + 1), weightX);
+      const lower = lerp(readLogit(maskIndex + MASK_SIDE), readLogit(maskIndex + MASK_SIDE + 1), weightX);
+      logits[y * width + x] = lerp(upper, lower, row - Math.floor(row));
+    }
+  }
+  return logits;
 }
 
 function smoothRing(positions: readonly number[][], radius: number): Ring {
@@ -58,7 +63,7 @@ export default async function traceOutline({
   const logits = refineMask(image, coarseLogits, REFINEMENT_RADIUS_PER_SIDE * region.width);
   return contours()
     .size([image.width, image.height])
-    .contour([...logits], 0)
+    .contour(Array.from(logits), 0)
     .coordinates.flat()
     .filter((positions) => positions.length >= MIN_RING_LENGTH_PER_SIDE * region.width)
     .map((positions) => smoothRing(positions, Math.ceil(SMOOTHING_RADIUS_PER_SIDE * region.width)));

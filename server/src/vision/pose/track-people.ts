@@ -2,75 +2,63 @@
 import pMap from "p-map";
 import { fitSize, type Frame, type FrameSelection, readFrames } from "../../render/frames";
 import type { MediaSource } from "../../render/probe";
-import type { PoseModelVariant } from "../models/pose-landmarker";
-import { createTaskRunner, VISION_THREAD_COUNT } from "../pool";
+import type { Pose, PoseModelVariant } from "../models/pose-landmarker";
+import { VISION_THREAD_COUNT } from "../pool";
 import { lerpPoint, scalePose, scaleRegion } from "./body";
-import type fitPose from "./fit-pose.task";
-import type searchPoses from "./search-poses.task";
-import { findInterval, linkTracks, type PoseTrack } from "./track";
+import { runFitPose, searchPoses } from "./search-poses";
+import { findInterval, linkTracks, type PoseSample, type PoseTrack } from "./track";
 
 const ANALYSIS_MAX_SIDE = 960;
-/** Each batch starts with the detectors, so this is also how soon a second person is noticed. */
-const SEARCH_BATCH_SIZE = 5;
-
-const runSearchPoses = createTaskRunner<typeof searchPoses>(
-  new URL("./search-poses.task.ts", import.meta.url),
-);
-const runFitPose = createTaskRunner<typeof fitPose>(new URL("./fit-pose.task.ts", import.meta.url));
+/** Every so many frames the search starts anew. It then notices a second person, and waits for no earlier frame. */
+const SEARCH_RESTART_INTERVAL = 5;
+const MAX_PENDING_FRAME_COUNT = SEARCH_RESTART_INTERVAL * VISION_THREAD_COUNT;
 
 interface TrackingOptions extends FrameSelection {
   source: MediaSource;
   signal: AbortSignal;
 }
 
-/** Runs `analyse` on batches of frames in parallel. Only one batch per thread is held in memory. */
-async function analyseFrames<Result>(
+/** Calls `analyse` on each frame, in order, as soon as it is decoded. */
+function analyseFrames(
   { source, ...options }: TrackingOptions,
-  batchSize: number,
-  analyse: (frames: Frame[], sourceScale: number) => Promise<Result[]>,
-): Promise<Result[]> {
+  analyse: (frame: Frame, index: number) => Promise<Pose[]>,
+): Promise<PoseSample[][]> {
   const size = fitSize(source, ANALYSIS_MAX_SIDE);
   const fastDecode = size.width <= source.width / 2;
-  async function* readBatches(): AsyncGenerator<Frame[]> {
-    const batch: Frame[] = [];
-    for await (const frame of readFrames(source, { ...options, size, pixelFormat: "rgb24", fastDecode })) {
-      if (batch.push(frame) === batchSize) yield batch.splice(0);
-    }
-    if (batch.length > 0) yield batch;
-  }
-
-  const batchResults = await pMap(readBatches(), (frames) => analyse(frames, source.width / size.width), {
-    concurrency: VISION_THREAD_COUNT,
-  });
-  return batchResults.flat();
+  const toSamples = async (frame: Frame, index: number) =>
+    (await analyse(frame, index)).map((pose) => ({
+      timeMs: frame.timeMs,
+      pose: scalePose(pose, source.width / size.width),
+    }));
+  const frames = readFrames(source, { ...options, size, pixelFormat: "rgb24", fastDecode });
+  return pMap(frames, toSamples, { concurrency: MAX_PENDING_FRAME_COUNT });
 }
 
 /** Resolves to one track per person and appearance. */
 export async function trackPeople(options: TrackingOptions): Promise<PoseTrack[]> {
-  const samplesByFrame = await analyseFrames(options, SEARCH_BATCH_SIZE, async (frames, sourceScale) => {
-    const posesByFrame = await runSearchPoses(frames, options.signal);
-    return frames.map(({ timeMs }, index) =>
-      (posesByFrame[index] ?? []).map((pose) => ({ timeMs, pose: scalePose(pose, sourceScale) })),
-    );
+  let latestPoses = Promise.resolve<Pose[]>([]);
+  const samplesByFrame = await analyseFrames(options, (frame, index) => {
+    latestPoses =
+      index % SEARCH_RESTART_INTERVAL === 0
+        ? searchPoses(frame, undefined, options.signal)
+        : latestPoses.then((poses) => searchPoses(frame, poses, options.signal));
+    return latestPoses;
   });
   return linkTracks(samplesByFrame);
 }
 
 /** Poses of the person of `track` in the selected frames. A frame in which the person is lost is left out. */
-export function refineTrack(
+export async function refineTrack(
   track: PoseTrack,
   { variant, ...options }: TrackingOptions & { variant: PoseModelVariant },
 ): Promise<PoseTrack> {
-  async function fitFrame(image: Frame, sourceScale: number) {
+  const samplesByFrame = await analyseFrames(options, async (image) => {
     const { previous, next, fraction } = findInterval(track, image.timeMs);
     const center = lerpPoint(previous.pose.region.center, next.pose.region.center, fraction);
     const nearest = fraction < 0.5 ? previous : next;
-    const region = scaleRegion({ ...nearest.pose.region, center }, 1 / sourceScale);
+    const region = scaleRegion({ ...nearest.pose.region, center }, image.width / options.source.width);
     const pose = await runFitPose({ image, region, variant }, options.signal);
-    return pose ? [{ timeMs: image.timeMs, pose: scalePose(pose, sourceScale) }] : [];
-  }
-
-  return analyseFrames(options, 1, async ([image], sourceScale) =>
-    image ? fitFrame(image, sourceScale) : [],
-  );
+    return pose ? [pose] : [];
+  });
+  return samplesByFrame.flat();
 }
