@@ -5,6 +5,7 @@ import { once } from "node:events";
 import { createInterface } from "node:readline";
 import type { ServerConfig } from "@kilosnap/server/config";
 import { z } from "zod";
+import rootPackage from "../../package.json" with { type: "json" };
 
 export type ServerSettings = Partial<Record<keyof ServerConfig | "PATH" | "NODE_OPTIONS", string>>;
 
@@ -21,6 +22,7 @@ export interface ServerProcess {
 }
 
 const REPOSITORY_ROOT = new URL("../..", import.meta.url);
+const COMMANDS = { main: rootPackage.scripts.start, worker: rootPackage.scripts.worker };
 const READY_MESSAGES = { main: "API ready", worker: "Worker ready" };
 const WARNING_LEVEL = 40;
 
@@ -46,7 +48,8 @@ export async function startServerProcess(
   settings: ServerSettings,
   onProblem?: (line: string) => void,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ["--import", "tsx", `server/src/${entryPoint}.ts`], {
+  const [, ...nodeArguments] = COMMANDS[entryPoint].split(" ");
+  const child = spawn(process.execPath, nodeArguments, {
     cwd: REPOSITORY_ROOT,
     env: { ...process.env, ...settings },
     // The server stops when the IPC channel closes, so it cannot outlive a killed test runner.
