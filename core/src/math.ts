@@ -25,3 +25,9 @@ export function getDistance(from: Point, to: Point): number {
   "worklet";
   return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
 }
+
+export function getIntersectionArea(first: Rectangle, second: Rectangle): number {
+  const width = Math.min(first.x + first.width, second.x + second.width) - Math.max(first.x, second.x);
+  const height = Math.min(first.y + first.height, second.y + second.height) - Math.max(first.y, second.y);
+  return Math.max(0, width) * Math.max(0, height);
+}

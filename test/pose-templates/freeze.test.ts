@@ -113,9 +113,9 @@ test("the last scene locates the face, so that the stats keep clear of it", asyn
   const context = await createClipContext({ kind: "freeze", clips: [clip] });
   const { head } = getAthleteSkeleton(clip.scene, clip.scene.durationMs);
 
-  const { faceY } = getItem((await planFreezeClip(context)).scenes, -1);
+  const [face] = getItem((await planFreezeClip(context)).scenes, -1).subjectAreas;
 
-  expect(faceY / REEL_FORMAT.height).toBeCloseTo(head.y / context.source.height, 1);
+  expect((face.y + face.height / 2) / REEL_FORMAT.height).toBeCloseTo(head.y / context.source.height, 1);
 });
 
 test("plays exactly the trimmed part and freezes inside it", async () => {

@@ -1,5 +1,5 @@
 // Where an overlay sits in a reel. The app previews this rectangle and the server paints into it.
-import type { Rectangle, Size } from "../math";
+import { getIntersectionArea, type Rectangle, type Size } from "../math";
 import { REEL_FORMAT } from "./limits";
 
 /** Output pixels that Instagram's controls leave clear: not the top 14%, the bottom 35% or 6% at each side. */
@@ -11,20 +11,37 @@ export const STATS_RISE_PIXELS = 40;
 /** Large enough to read on a phone, and small enough to leave most of the picture. */
 const MAX_STATS_SIZE: Size = { width: 800, height: 540 };
 
+/** In order of preference. Alignments are fractions of the free space in the safe zone. */
+const LAYOUTS = [1, 0.8, 0.6].flatMap((scale) =>
+  [0.5, 0, 1].flatMap((alignX) => [0, 1].map((alignY) => ({ scale, alignX, alignY }))),
+);
+
+const FACE_HEIGHT = 200;
+
+/** The rows of a face at `faceY`, across the whole frame, since a runner moves sideways. */
+export function getFaceBand(faceY: number): Rectangle {
+  return { x: 0, y: faceY - FACE_HEIGHT / 2, width: REEL_FORMAT.width, height: FACE_HEIGHT };
+}
+
 /**
- * The overlay scene's rectangle in output pixels: centred at the top of the safe zone.
- * It moves to the bottom of the safe zone when that uncovers a face at `faceY`.
+ * The overlay scene's rectangle in output pixels: centred at the top of the safe zone, or else moved and shrunk
+ * within the zone to where it covers the least of `subjectAreas`.
  */
-export function getStatsRectangle(sceneSize: Size, faceY = Infinity): Rectangle {
-  const availableHeight = REEL_SAFE_ZONE.height - STATS_RISE_PIXELS;
-  const scale = Math.min(MAX_STATS_SIZE.width / sceneSize.width, MAX_STATS_SIZE.height / sceneSize.height);
-  const width = sceneSize.width * scale;
-  const height = sceneSize.height * scale;
-  const lowestY = Math.floor(REEL_SAFE_ZONE.y + availableHeight - height);
-  return {
-    x: (REEL_FORMAT.width - width) / 2,
-    y: faceY < lowestY ? lowestY : REEL_SAFE_ZONE.y,
-    width,
-    height,
-  };
+export function getStatsRectangle(sceneSize: Size, subjectAreas: readonly Rectangle[] = []): Rectangle {
+  const fullScale = Math.min(
+    MAX_STATS_SIZE.width / sceneSize.width,
+    MAX_STATS_SIZE.height / sceneSize.height,
+  );
+  const candidates = LAYOUTS.map(({ scale, alignX, alignY }) => {
+    const width = sceneSize.width * fullScale * scale;
+    const height = sceneSize.height * fullScale * scale;
+    const x = REEL_SAFE_ZONE.x + alignX * (REEL_SAFE_ZONE.width - width);
+    const y = REEL_SAFE_ZONE.y + Math.floor(alignY * (REEL_SAFE_ZONE.height - STATS_RISE_PIXELS - height));
+    return { x, y, width, height };
+  });
+  const measureCoveredArea = (candidate: Rectangle) =>
+    subjectAreas.reduce((sum, area) => sum + getIntersectionArea(candidate, area), 0);
+  return candidates.reduce((best, next) =>
+    measureCoveredArea(next) < measureCoveredArea(best) ? next : best,
+  );
 }

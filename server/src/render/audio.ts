@@ -3,7 +3,7 @@ import { REEL_FORMAT } from "@kilosnap/core/reels/limits";
 import { formatSeconds } from "./frame-times";
 import type { ScenePlan } from "./plan";
 import type { MediaSource } from "./probe";
-import type { Segment } from "./segments";
+import type { SceneSpan } from "./segments";
 import { countPlayedFrames, countSceneFrames, getSourceTime } from "./timing";
 
 export const SAMPLE_RATE = 48_000;
@@ -14,14 +14,16 @@ export const SAMPLES_PER_FRAME = SAMPLE_RATE / REEL_FORMAT.framesPerSecond;
 /** 10 ms: long enough to remove the click of a cut, too short to be heard as a dip. */
 const FADE_SAMPLE_COUNT = 480;
 
-/** The source sound that a segment plays. Speed ramps, freezes and holds have none. */
-export function getAudioRange(source: MediaSource, segment: Segment) {
-  const { timing, audio } = segment.scene;
+/** The source sound that a span plays. Speed ramps, freezes and holds have none. */
+export function getAudioRange(source: MediaSource, span: SceneSpan) {
+  const { timing, audio } = span.scene;
   if (audio !== "source" || timing.type !== "play" || !source.hasAudio) return undefined;
-  const frameCount = Math.min(segment.frameCount, countPlayedFrames(timing) - segment.firstFrameIndex);
+  const frameCount = Math.min(span.frameCount, countPlayedFrames(timing) - span.firstFrameIndex);
   if (frameCount <= 0) return undefined;
-  const earliestFrameIndex = segment.firstFrameIndex + (segment.isReversed ? frameCount - 1 : 0);
-  return { startMs: getSourceTime(timing, earliestFrameIndex), sampleCount: frameCount * SAMPLES_PER_FRAME };
+  const endTimesMs = [0, frameCount - 1].map((offset) =>
+    getSourceTime(timing, span.firstFrameIndex + offset),
+  );
+  return { startMs: Math.min(...endTimesMs), sampleCount: frameCount * SAMPLES_PER_FRAME };
 }
 
 /** Cuts `sampleCount` samples from `offsetMs` after the seek; a late start or a gap becomes silence. */

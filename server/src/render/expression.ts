@@ -1,4 +1,5 @@
 // Turns values computed in Node into ffmpeg filter expressions.
+import { REEL_FORMAT } from "@kilosnap/core/reels/limits";
 
 /** `value` applies from `from` up to the next step. */
 export interface Step {
@@ -27,5 +28,16 @@ export function buildTableExpression(variable: string, values: readonly number[]
   return buildStepExpression(
     variable,
     values.map((value, index) => ({ from: index, value })),
+  );
+}
+
+/** `values[0]` at output frame `frameOffset` and so on, by time: filters differ in where their counters start. */
+export function buildFrameExpression(values: readonly number[], frameOffset = 0): string {
+  return buildStepExpression(
+    "t",
+    values.map((value, index) => ({
+      from: (frameOffset + index - 0.5) / REEL_FORMAT.framesPerSecond,
+      value,
+    })),
   );
 }

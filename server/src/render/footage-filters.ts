@@ -2,18 +2,28 @@
 import type { Size } from "@kilosnap/core/math";
 import { REEL_FORMAT } from "@kilosnap/core/reels/limits";
 import { buildColourFilters } from "./colour";
-import { buildStepExpression, buildTableExpression } from "./expression";
-import { buildSelectFilters, formatSeconds } from "./frame-times";
+import { buildFrameExpression, buildTableExpression } from "./expression";
+import { buildSelectFilters } from "./frame-times";
+import type { Grade } from "./plan";
 import type { MediaSource } from "./probe";
-import { getBaseZoom, getZoom, type Segment } from "./segments";
-import { FRAME_DURATION_MS } from "./timing";
+import { getBaseZoom, getZoom, listPlayedPictures, type SceneSpan, type Segment } from "./segments";
+import { markRunStarts } from "./still-frames";
+
+const NEUTRAL_GRADE: Grade = { brightness: 1, saturation: 1 };
+/** In fractions of the luma range, as `eq` takes them. It rounds its offset down to a hundredth. */
+const BLACK_TO_MID_GREY = (128 - 16) / 255;
+const EQ_ROUNDING = 0.009;
+
+function isGraded({ brightness, saturation }: Grade): boolean {
+  return brightness !== 1 || saturation !== 1;
+}
 
 function isSameSize(first: Size, second: Size): boolean {
   return first.width === second.width && first.height === second.height;
 }
 
 /** Outputs input frame N `repeatCounts[N]` times. The last frame stands in for any that fail to decode. */
-function buildRepeatFilters(repeatCounts: readonly number[]): string[] {
+export function buildRepeatFilters(repeatCounts: readonly number[]): string[] {
   let totalCount = 0;
   const delays = repeatCounts.map((repeatCount, index) => {
     const delay = totalCount - index;
@@ -56,16 +66,17 @@ function buildCropFilters(source: MediaSource, { pictures }: Segment): string[] 
   return [`crop=${evenSize}:'${x}${toColumns}':'${y}${toRows}':exact=1`];
 }
 
-/** Converts colour at the smaller of the two sizes, where it costs less. */
-function buildConversionFilters(source: MediaSource, cropSize: Size): string[] {
+/** Converts colour and reverses at the smaller of the two sizes, where both cost less. */
+function buildConversionFilters(source: MediaSource, { pictures, isReversed }: Segment): string[] {
   const scale = `scale=${REEL_FORMAT.width}:${REEL_FORMAT.height}:flags=bicubic`;
-  const colourFilters = buildColourFilters(source.colour);
-  const filters = cropSize.width > REEL_FORMAT.width ? [scale, ...colourFilters] : [...colourFilters, scale];
-  return [...filters, "format=yuv420p", "setsar=1"];
+  // A cropped frame keeps the whole source frame in memory until it is copied.
+  const filters = [...buildColourFilters(source.colour), ...(isReversed ? ["copy", "reverse"] : [])];
+  const isReduced = pictures[0].crop.width > REEL_FORMAT.width;
+  return [...(isReduced ? [scale, ...filters] : [...filters, scale]), "format=yuv420p", "setsar=1"];
 }
 
 /** `perspective` resamples at subpixel positions; `zoompan` and `crop` round, which makes a slow zoom shake. */
-function buildZoomFilters({ scene, firstFrameIndex }: Segment): string[] {
+function buildZoomFilters({ scene, firstFrameIndex }: SceneSpan): string[] {
   if (scene.zoom?.from === scene.zoom?.to) return [];
   const getMagnification = (frameIndex: number) => getZoom(scene, frameIndex) / getBaseZoom(scene);
   const increment = getMagnification(1) - getMagnification(0);
@@ -74,32 +85,34 @@ function buildZoomFilters({ scene, firstFrameIndex }: Segment): string[] {
   return [`perspective=${[left, top, right, top, left, bottom, right, bottom].join(":")}:eval=frame`];
 }
 
-function buildGradeFilters({ scene, firstFrameIndex, frameCount }: Segment): string[] {
-  const commands: string[] = [];
-  const enabledSteps = [];
-  let previousCommand: string | undefined;
-  for (let index = 0; index < frameCount; index++) {
-    const { brightness, saturation } = scene.getGrade?.(firstFrameIndex + index) ?? {
-      brightness: 1,
-      saturation: 1,
-    };
-    const timeMs = Math.max(0, index - 0.5) * FRAME_DURATION_MS;
-    const isEnabled = brightness !== 1 || saturation !== 1;
-    enabledSteps.push({ from: timeMs / 1000, value: Number(isEnabled) });
+/** `eq` scales luma about mid-grey, so an offset restores the black level. Its saturation would tint; `hue` does not. */
+function buildGradeFilters({ spans }: Segment): string[] {
+  const grades = spans.flatMap(({ scene, firstFrameIndex, frameCount }) =>
+    Array.from(
+      { length: frameCount },
+      (_, index) => scene.getGrade?.(firstFrameIndex + index) ?? NEUTRAL_GRADE,
+    ),
+  );
+  if (!grades.some(isGraded)) return [];
 
-    const luma = `16.5+(val-16)*${brightness.toFixed(3)}`;
-    const chroma = `128.5+(val-128)*${(brightness * saturation).toFixed(3)}`;
-    const command = `lutyuv y ${luma},lutyuv u ${chroma},lutyuv v ${chroma}`;
-    if (!isEnabled || command === previousCommand) continue;
-    commands.push(`${formatSeconds(timeMs)} ${command}`);
-    previousCommand = command;
-  }
-  if (commands.length === 0) return [];
-  return [`sendcmd='${commands.join(";")}'`, `lutyuv=enable='${buildStepExpression("t", enabledSteps)}'`];
+  const buildExpression = (getValue: (grade: Grade) => number) =>
+    buildFrameExpression(grades.map((grade) => Number(getValue(grade).toFixed(3))));
+  const enable = buildExpression((grade) => Number(isGraded(grade)));
+  const lumaGain = buildExpression(({ brightness }) => brightness);
+  const lumaOffset = buildExpression(({ brightness }) => (brightness - 1) * BLACK_TO_MID_GREY + EQ_ROUNDING);
+  const chromaGain = buildExpression(({ brightness, saturation }) => brightness * saturation);
+  return [
+    `eq=eval=frame:contrast='${lumaGain}':brightness='${lumaOffset}':enable='${enable}'`,
+    `hue=s='${chromaGain}':enable='${enable}'`,
+  ];
 }
 
-export function buildFootageFilters(source: MediaSource, segment: Segment): string[] {
-  const playedPictures = segment.isReversed ? segment.pictures.toReversed() : segment.pictures;
+/** Outputs only the first frame of each run of `stillRunLengths`, at its own time. */
+export function buildFootageFilters(
+  source: MediaSource,
+  segment: Segment,
+  stillRunLengths: readonly number[],
+): string[] {
   // A photo arrives as one RGB frame that is already cropped and scaled.
   const pictureFilters =
     source.mediaType === "photo"
@@ -107,13 +120,13 @@ export function buildFootageFilters(source: MediaSource, segment: Segment): stri
       : [
           ...buildPictureFilters(source, segment),
           ...buildCropFilters(source, segment),
-          ...buildConversionFilters(source, segment.pictures[0].crop),
+          ...buildConversionFilters(source, segment),
         ];
   return [
     ...pictureFilters,
-    ...(segment.isReversed ? ["reverse"] : []),
-    ...buildRepeatFilters(playedPictures.map((picture) => picture.frameCount)),
-    ...buildZoomFilters(segment),
+    ...buildRepeatFilters(listPlayedPictures(segment).map((picture) => picture.frameCount)),
+    `select='${buildFrameExpression(markRunStarts(stillRunLengths).map(Number))}'`,
+    ...buildZoomFilters(segment.spans[0]),
     ...buildGradeFilters(segment),
   ];
 }

@@ -2,11 +2,11 @@
 import type { Size } from "@kilosnap/core/math";
 import { REEL_FORMAT } from "@kilosnap/core/reels/limits";
 import { createCanvas } from "@napi-rs/canvas";
-import { buildStepExpression } from "./expression";
+import { buildFrameExpression } from "./expression";
 import { getPipeUrl } from "./ffmpeg";
 import type { PixelFormat } from "./frames";
 import type { SceneLayer } from "./plan";
-import type { Segment } from "./segments";
+import type { SceneSpan } from "./segments";
 
 export function buildRawInputArguments(
   size: Size,
@@ -14,6 +14,8 @@ export function buildRawInputArguments(
   pipeInputIndex: number,
 ): string[] {
   return [
+    // By default ffmpeg would wait for 5 MB of frames from each input before it opens the next.
+    ...["-probesize", "32"],
     ...["-f", "rawvideo", "-pixel_format", pixelFormat, "-video_size", `${size.width}x${size.height}`],
     ...["-framerate", String(REEL_FORMAT.framesPerSecond), "-i", getPipeUrl(pipeInputIndex)],
   ];
@@ -24,8 +26,8 @@ export function getCanvasSize({ size, downscale = 1 }: SceneLayer): Size {
   return { width: getEvenSide(size.width), height: getEvenSide(size.height) };
 }
 
-/** The scene's frames that are drawn for `segment`; `overlay` repeats the last of them. */
-function listDrawnFrames(layer: SceneLayer, { firstFrameIndex, frameCount }: Segment): number[] {
+/** The scene's frames that are drawn for a span; `overlay` repeats the last of them. */
+function listDrawnFrames(layer: SceneLayer, { firstFrameIndex, frameCount }: SceneSpan): number[] {
   const staticIndex = layer.staticFromFrameIndex ?? Infinity;
   const firstIndex = Math.min(firstFrameIndex, staticIndex);
   const lastIndex = Math.min(firstFrameIndex + frameCount - 1, staticIndex);
@@ -33,11 +35,11 @@ function listDrawnFrames(layer: SceneLayer, { firstFrameIndex, frameCount }: Seg
 }
 
 /** Draws each frame when ffmpeg is ready for it, as RGBA with straight alpha. */
-export function* drawLayerFrames(layer: SceneLayer, segment: Segment): Generator<Uint8Array> {
+export function* drawLayerFrames(layer: SceneLayer, span: SceneSpan): Generator<Uint8Array> {
   const { width, height } = getCanvasSize(layer);
   const scale = 1 / (layer.downscale ?? 1);
   const context = createCanvas(width, height).getContext("2d");
-  for (const frameIndex of listDrawnFrames(layer, segment)) {
+  for (const frameIndex of listDrawnFrames(layer, span)) {
     context.clearRect(0, 0, width, height);
     context.save();
     context.scale(scale, scale);
@@ -52,22 +54,23 @@ export function* drawLayerFrames(layer: SceneLayer, segment: Segment): Generator
 export function appendLayerFilters(
   graph: string,
   layer: SceneLayer,
-  segment: Segment,
+  span: SceneSpan,
   inputIndex: number,
 ): string {
-  const positions = listDrawnFrames(layer, segment).map((frameIndex) => layer.getPosition(frameIndex));
-  const [x, y] = (["x", "y"] as const).map((axis) => {
-    const steps = positions.map((position, index) => ({
-      from: (index - 0.5) / REEL_FORMAT.framesPerSecond,
-      value: Math.round(position[axis]),
-    }));
-    return buildStepExpression("t", steps);
-  });
+  const positions = listDrawnFrames(layer, span).map((frameIndex) => layer.getPosition(frameIndex));
+  const [x, y] = (["x", "y"] as const).map((axis) =>
+    buildFrameExpression(
+      positions.map((position) => Math.round(position[axis])),
+      span.frameOffset,
+    ),
+  );
+  // `overlay` shows nothing before the layer's first frame, but would repeat its last one after the span.
+  const enable = buildFrameExpression([1, 0], span.frameOffset + span.frameCount - 1);
   const { downscale = 1 } = layer;
   const scaleFilter = `scale=iw*${downscale}:ih*${downscale}:out_color_matrix=bt709:out_range=tv:flags=bilinear`;
   return [
     `${graph}[below${inputIndex}]`,
-    `[${inputIndex}:v]${scaleFilter},format=yuva420p[layer${inputIndex}]`,
-    `[below${inputIndex}][layer${inputIndex}]overlay='${x}':'${y}'`,
+    `[${inputIndex}:v]${scaleFilter},format=yuva420p,setpts=PTS+${span.frameOffset}[layer${inputIndex}]`,
+    `[below${inputIndex}][layer${inputIndex}]overlay='${x}':'${y}':enable='${enable}'`,
   ].join(";");
 }

@@ -33,7 +33,8 @@ function applyBiquad(samples: Float32Array, [b0, b1, b2, a1, a2]: BiquadCoeffici
 /** Ungated loudness in LUFS; -Infinity for silence. */
 export function measureLoudness(samples: Float32Array): number {
   const weighted = applyBiquad(applyBiquad(samples, HIGH_SHELF), HIGH_PASS);
-  const energy = weighted.reduce((sum, sample) => sum + sample * sample, 0);
+  let energy = 0;
+  for (const sample of weighted) energy += sample * sample;
   return -0.691 + 10 * Math.log10((energy * CHANNEL_COUNT) / Math.max(1, samples.length));
 }
 
@@ -45,10 +46,12 @@ export function calculateGain(samples: Float32Array): number {
 /** Peaks above the knee are compressed smoothly instead of clipping. */
 export function applyGain(samples: Float32Array, gain: number): Float32Array {
   const headroom = LIMITER_CEILING - LIMITER_KNEE;
-  return samples.map((sample) => {
-    const excess = Math.abs(sample * gain) - LIMITER_KNEE;
-    return excess <= 0
-      ? sample * gain
-      : Math.sign(sample) * (LIMITER_KNEE + headroom * Math.tanh(excess / headroom));
-  });
+  const result = new Float32Array(samples.length);
+  for (let index = 0; index < samples.length; index++) {
+    const level = (samples[index] ?? 0) * gain;
+    const excess = Math.abs(level) - LIMITER_KNEE;
+    result[index] =
+      excess <= 0 ? level : Math.sign(level) * (LIMITER_KNEE + headroom * Math.tanh(excess / headroom));
+  }
+  return result;
 }

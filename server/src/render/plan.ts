@@ -1,5 +1,5 @@
 // What a template asks the renderer for: source ranges, speed, direction, framing and layers.
-import type { Point, Size } from "@kilosnap/core/math";
+import type { Point, Rectangle, Size } from "@kilosnap/core/math";
 import type { SKRSContext2D } from "@napi-rs/canvas";
 
 /** Maps output frames to source time. */
@@ -25,16 +25,22 @@ export interface SceneLayer {
   staticFromFrameIndex?: number;
 }
 
+/** Multipliers; 1 leaves the footage unchanged. */
+export interface Grade {
+  brightness: number;
+  saturation: number;
+}
+
 export interface ScenePlan {
   timing: SceneTiming;
   /** Centre of the 9:16 crop, in fractions of the upright source frame. Default: the frame's centre. */
   getCropCenter?(frameIndex: number): Point;
   /** Magnification at the first and last frame; 1 is the full 9:16 crop. */
   zoom?: { from: number; to: number };
-  /** Multipliers applied to the footage under the layers; 1 leaves it unchanged. */
-  getGrade?(frameIndex: number): { brightness: number; saturation: number };
-  /** Output row of the runner's face, when it is known; the stats keep clear of it. */
-  faceY?: number;
+  /** Applies to the footage under the layers. */
+  getGrade?(frameIndex: number): Grade;
+  /** What the stats must not cover, such as the runner's face, in output pixels. */
+  subjectAreas?: readonly Rectangle[];
   /** The clip's own sound, none, or synthesised mono samples at 48 kHz. */
   audio: "source" | "silent" | Float32Array;
   layers: readonly SceneLayer[];

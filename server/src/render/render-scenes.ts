@@ -3,8 +3,8 @@ import { randomUUID } from "node:crypto";
 import path from "node:path";
 import pLimit from "p-limit";
 import { encodeAac } from "./aac";
-import { buildSceneAudio, concatenateSamples } from "./audio";
-import { encodeSegment } from "./encode-segment";
+import { buildSceneAudio, concatenateSamples, getAudioRange } from "./audio";
+import { encodeSegment, type SceneSound } from "./encode-segment";
 import { applyGain, calculateGain } from "./loudness";
 import type { ScenePlan } from "./plan";
 import type { MediaSource } from "./probe";
@@ -20,74 +20,68 @@ export interface RenderedScenes {
 interface RenderOptions {
   workDirectory: string;
   signal: AbortSignal;
+  /** How many segments are encoded at a time. */
+  encoderCount?: number;
   onProgress?(fraction: number): void;
 }
 
-/** One encoder uses every core but starts on one; a second hides that start-up, at about 300 MB. */
-const MAX_CONCURRENT_ENCODERS = 2;
+/** An encoder uses several cores but starts on one; a second hides that start-up, at about 400 MB. */
+const DEFAULT_ENCODER_COUNT = 2;
 
 function sumValues(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
-/** Resolves to each segment's source sound. A failure stops the other encoders before it is thrown. */
-async function encodeSegments(
-  source: MediaSource,
-  segments: readonly (Segment & { fileName: string })[],
-  { workDirectory, signal, onProgress }: RenderOptions,
-): Promise<Float32Array[]> {
-  const limit = pLimit(MAX_CONCURRENT_ENCODERS);
-  const failureController = new AbortController();
-  const totalFrameCount = sumValues(segments.map((segment) => segment.frameCount));
-  const encodedFrameCounts = segments.map(() => 0);
-  const encodes = segments.map((segment, index) =>
-    limit(encodeSegment, source, segment, {
-      outputPath: path.join(workDirectory, segment.fileName),
-      signal: AbortSignal.any([signal, failureController.signal]),
-      onProgress(frameCount) {
-        encodedFrameCounts[index] = frameCount;
-        onProgress?.(sumValues(encodedFrameCounts) / totalFrameCount);
-      },
-    }),
-  );
+function buildClipAudio(scenes: readonly ScenePlan[], sounds: readonly SceneSound[]): Float32Array {
+  const gain = calculateGain(concatenateSamples(sounds.map((sound) => sound.samples)));
+  const sceneSamples = scenes.map((scene) => {
+    const parts = sounds.filter((sound) => sound.scene === scene).map((sound) => sound.samples);
+    return buildSceneAudio(scene, applyGain(concatenateSamples(parts), gain));
+  });
+  return concatenateSamples(sceneSamples);
+}
+
+/** Rejects with the first failure, but only once it has stopped the others, so that no process outlives the call. */
+async function waitForAll(encodes: readonly Promise<unknown>[], controller: AbortController): Promise<void> {
   try {
-    return await Promise.all(encodes);
-  } catch (error) {
-    failureController.abort();
+    await Promise.all(encodes);
+  } finally {
+    controller.abort();
     await Promise.allSettled(encodes);
-    throw error;
   }
 }
 
 export async function renderScenes(
   source: MediaSource,
   scenes: readonly ScenePlan[],
-  options: RenderOptions,
+  { workDirectory, encoderCount = DEFAULT_ENCODER_COUNT, onProgress, ...options }: RenderOptions,
 ): Promise<RenderedScenes> {
   // Unique per attempt: a worker that has lost its lock may still be writing its own files.
   const attemptId = randomUUID();
-  const segments = scenes
-    .flatMap((scene, sceneIndex) =>
-      splitIntoSegments(source, scene).map((segment) => ({ ...segment, sceneIndex })),
-    )
-    .map((segment, index) => ({ ...segment, fileName: `${attemptId}-${index}.mp4` }));
-  const audioFile = `${attemptId}.aac`;
-  const samples = encodeSegments(source, segments, options).then((segmentSounds) => {
-    const gain = calculateGain(concatenateSamples(segmentSounds));
-    const sceneSounds = scenes.map((scene, sceneIndex) => {
-      const sounds = segmentSounds.filter((_, index) => segments[index]?.sceneIndex === sceneIndex);
-      return buildSceneAudio(scene, applyGain(concatenateSamples(sounds), gain));
-    });
-    return concatenateSamples(sceneSounds);
-  });
-  const encodes = [samples, encodeAac(samples, path.join(options.workDirectory, audioFile), options.signal)];
-  // Both settle before an error is thrown, so that no process outlives the call.
-  await Promise.allSettled(encodes);
-  await Promise.all(encodes);
+  const segments = splitIntoSegments(source, scenes);
+  const frameCount = sumValues(segments.map((segment) => segment.frameCount));
+  const controller = new AbortController();
+  const signal = AbortSignal.any([options.signal, controller.signal]);
 
-  return {
-    videoFiles: segments.map((segment) => segment.fileName),
-    audioFile,
-    frameCount: sumValues(segments.map((segment) => segment.frameCount)),
-  };
+  const limit = pLimit(encoderCount);
+  const encodedCounts = segments.map(() => 0);
+  const encodes = segments.map((segment, index) => {
+    const fileName = `${attemptId}-${index}.mp4`;
+    const sounds = limit(encodeSegment, source, segment, {
+      outputPath: path.join(workDirectory, fileName),
+      signal,
+      onProgress(encodedCount) {
+        encodedCounts[index] = encodedCount;
+        onProgress?.(sumValues(encodedCounts) / frameCount);
+      },
+    });
+    return { fileName, sounds, hasSound: segment.spans.some((span) => getAudioRange(source, span)) };
+  });
+
+  const audioFile = `${attemptId}.aac`;
+  const sourceSounds = Promise.all(encodes.filter(({ hasSound }) => hasSound).map(({ sounds }) => sounds));
+  const samples = sourceSounds.then((sounds) => buildClipAudio(scenes, sounds.flat()));
+  const audioEncode = encodeAac(samples, path.join(workDirectory, audioFile), signal);
+  await waitForAll([...encodes.map(({ sounds }) => sounds), samples, audioEncode], controller);
+  return { videoFiles: encodes.map(({ fileName }) => fileName), audioFile, frameCount };
 }

@@ -11,12 +11,12 @@ export const planAutoEditClip: ClipPlanner = async (context) => {
   const { source, signal } = context;
   if (source.mediaType === "video") return planKmSplitsClip(context);
 
-  const { getCenter, faceY } = await followRunner(source, { startMs: 0, endMs: 0 }, signal);
+  const { getCenter, subjectAreas } = await followRunner(source, { startMs: 0, endMs: 0 }, signal);
   const scene: ScenePlan = {
     timing: { type: "freeze", atMs: 0, durationMs: getSceneDuration(context) },
     getCropCenter: () => getCenter(0),
     zoom: { from: 1, to: PHOTO_ZOOM },
-    faceY,
+    subjectAreas,
     audio: "silent",
     layers: [],
   };

@@ -11,13 +11,13 @@ export async function planFootageScene(
   range: TimeRange,
 ): Promise<ScenePlan> {
   const timing: SceneTiming = { type: "play", startMs: range.startMs, endMs: range.endMs };
-  const { getCenter, faceY } = await followRunner(source, range, signal);
+  const { getCenter, subjectAreas } = await followRunner(source, range, signal);
   return {
     timing,
     // By the shown frame's own time: a crop that moved over a repeated frame would make the runner judder.
     getCropCenter: (frameIndex) =>
       getCenter(getFrameTime(source, findFrameIndex(source, getSourceTime(timing, frameIndex)))),
-    faceY,
+    subjectAreas,
     audio: "source",
     layers: [],
   };

@@ -27,7 +27,9 @@ async function findStrideMoment(context: ClipContext): Promise<Moment> {
 
 export const planFreezeClip: ClipPlanner = async (context) => {
   const moment = await findStrideMoment(context);
-  const cutOut = await cutOutPerson(context, moment.sample, getFrozenCrop(context.source, moment));
-  const layer = createCutOutLayer(cutOut, getFacingSign(moment.sample.pose));
-  return planFrozenMoment(context, moment, { layers: [layer], grade: BACKGROUND_GRADE });
+  const createLayers = async () => {
+    const cutOut = await cutOutPerson(context, moment.sample, getFrozenCrop(context.source, moment));
+    return [createCutOutLayer(cutOut, getFacingSign(moment.sample.pose))];
+  };
+  return planFrozenMoment(context, moment, { createLayers, grade: BACKGROUND_GRADE });
 };

@@ -72,6 +72,7 @@ export async function renderClip(options: RenderClipOptions): Promise<RenderedCl
   const rendered = await renderScenes(source, scenePlans, {
     workDirectory,
     signal,
+    encoderCount: plan.encoderCount,
     onProgress: (fraction) => onProgress?.(PLANNING_PROGRESS + (1 - PLANNING_PROGRESS) * fraction),
   });
   return { ...rendered, assetId: clip.assetId, scenes, track: plan.track };

@@ -41,8 +41,8 @@ export const planSpiderClip: ClipPlanner = async (context) => {
   for (const jump of jumps.slice(0, MAX_JUMP_ATTEMPTS)) {
     const moment = await findApexMoment(context, jump);
     if (!moment) continue;
-    const layers = listSpiderWebs(context.source, moment).map(createSpiderWebLayer);
-    return planFrozenMoment(context, moment, { layers, grade: FOOTAGE_GRADE });
+    const createLayers = async () => listSpiderWebs(context.source, moment).map(createSpiderWebLayer);
+    return planFrozenMoment(context, moment, { createLayers, grade: FOOTAGE_GRADE });
   }
   throw new JobError("no_jump_found", `none of ${jumps.length} jumps has a hand in view`);
 };

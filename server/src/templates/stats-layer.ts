@@ -62,7 +62,7 @@ export function addCountingOverlay(
     countSceneFrames(timing) - convertToFrames(STATS_HOLD_MS),
   );
   const finalScene = buildScene(1);
-  const { x, y, width, height } = getStatsRectangle(finalScene, scene.faceY);
+  const { x, y, width, height } = getStatsRectangle(finalScene, scene.subjectAreas);
   const scale = width / finalScene.width;
   const shadows = paintShadows(finalScene, scale);
   const getEntrance = (frameIndex: number) =>
@@ -106,7 +106,7 @@ export async function addStatsOverlay(scene: ScenePlan, context: ClipContext): P
 
   // The other styles have their own background, so no frame is decoded for them.
   const choosesInk = overlay.ink === undefined && resolveStyle(run, overlay.style) === "numbers";
-  const area = getStatsRectangle(buildOverlayScene(run, overlay), scene.faceY);
+  const area = getStatsRectangle(buildOverlayScene(run, overlay), scene.subjectAreas);
   const { ink, hasScrim } = choosesInk
     ? await chooseContrast(area, scene, context)
     : { ink: overlay.ink, hasScrim: false };

@@ -16,6 +16,8 @@ export interface ClipPlan {
   scenes: ScenePlan[];
   /** Shoe Aura only: the shoe's centre in each source frame of its flight. */
   track?: TrackPoint[];
+  /** How many encoders may run at a time, at about 400 MB each. Default: 2. */
+  encoderCount?: number;
 }
 
 /** Throws `JobError` when the clip does not hold what the template needs. */

@@ -4,7 +4,7 @@ import { getFrameArea, getHipCenter, getStature, lerpPoint } from "../vision/pos
 import { findLongestReach, followHandBackwards } from "../vision/pose/reach";
 import { refineTrack } from "../vision/pose/track-people";
 import { findPeople, getSampleRange } from "./pose/find-people";
-import { createFollowingScene, followTrack, getFaceY } from "./pose/follow-track";
+import { createFollowingScene, followTrack, getFaceArea } from "./pose/follow-track";
 import { getPlayedRange } from "./pose/played-range";
 import { listReversedTimings } from "./pose/reversed-timings";
 import { getPointAlong } from "./pose/web";
@@ -50,7 +50,7 @@ export const planWebShooterClip: ClipPlanner = async (context) => {
     const scene = createFollowingScene(source, timing, cropPath);
     return {
       ...scene,
-      faceY: getFaceY(source, reach.track, range.startMs),
+      subjectAreas: [getFaceArea(source, reach.track, range.startMs)],
       layers: createWebLineLayers(source, scene, { handSamples, anchor, shotTimeMs: shot.timeMs }),
     };
   });

@@ -59,6 +59,19 @@ test("a reversed scene plays its sound backwards", async () => {
   expect(measurePeak(samples, 40, 120)).toBeGreaterThan(20 * measurePeak(samples, 170, 300));
 });
 
+test("the sound resumes after a freeze where it stopped", async () => {
+  const clipPath = await writeToneClip("0.2*between(t,0.3,0.4)");
+  const samples = await decodeAudio(
+    await renderPlan(clipPath, [
+      { timing: { type: "play", startMs: 0, endMs: 200 } },
+      { timing: { type: "freeze", atMs: 200, durationMs: 300 } },
+      { timing: { type: "play", startMs: 200, endMs: 500 } },
+    ]),
+  );
+  const toneStartMs = (samples.findIndex((sample) => Math.abs(sample) > 0.1) * 1000) / SAMPLE_RATE;
+  expect(Math.abs(toneStartMs - 600)).toBeLessThan(11);
+});
+
 test("synthesised sound starts with its scene, after a clip that has no sound", async () => {
   const timing = { type: "play", startMs: 0, endMs: 200 } as const;
   const tone = new Float32Array(SAMPLE_RATE).map((_, index) => 0.3 * Math.sin(index / 10));

@@ -90,3 +90,25 @@ test("an error thrown by a layer ends the render", async () => {
     "drawFrame failed",
   );
 });
+
+test("a scene's layer and grade leave its neighbours in the same segment untouched", async () => {
+  const layer: SceneLayer = {
+    size: { width: 200, height: 200 },
+    staticFromFrameIndex: 0,
+    getPosition: () => ({ x: 440, y: 860 }),
+    drawFrame(context) {
+      context.fillStyle = "#FF7A1A";
+      context.fillRect(0, 0, 200, 200);
+    },
+  };
+  const plain = { timing: THREE_STILL_FRAMES };
+  const decorated = { ...plain, layers: [layer], getGrade: () => ({ brightness: 0.5, saturation: 1 }) };
+
+  const frames = await decodeFrames(await renderPlan(clipPath, [plain, decorated, plain]));
+
+  for (const [index, frame] of frames.entries()) {
+    const isDecorated = index >= 3 && index < 6;
+    expectColour(frame, CENTER, isDecorated ? [255, 122, 26] : [40, 200, 40]);
+    expectColour(frame, { x: 0.5, y: 0.9 }, isDecorated ? [20, 100, 20] : [40, 200, 40]);
+  }
+});

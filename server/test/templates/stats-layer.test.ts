@@ -1,5 +1,6 @@
 // Where the stats are drawn and in which ink.
 import { overlayStyleSchema } from "@kilosnap/core/overlay/options";
+import { getFaceBand } from "@kilosnap/core/reels/stats-placement";
 import type { ScenePlan } from "@kilosnap/server/render/plan";
 import { addStatsOverlay } from "@kilosnap/server/templates/stats-layer";
 import { createCanvas } from "@napi-rs/canvas";
@@ -34,10 +35,10 @@ async function createLayer(overlay: ReelInput["overlay"], context = contexts.dar
 test.each(overlayStyleSchema.options)(
   "%s stays inside Instagram's safe zone while it enters",
   async (style) => {
-    for (const faceY of [undefined, 300]) {
+    for (const subjectAreas of [[], [getFaceBand(300)]]) {
       const { size, getPosition } = await createLayer({ style, ink: "light" }, contexts.dark, {
         ...SCENE,
-        faceY,
+        subjectAreas,
       });
       for (const { x, y } of [getPosition(0), getPosition(60)]) {
         expect(
@@ -49,7 +50,10 @@ test.each(overlayStyleSchema.options)(
 );
 
 test("the stats move below a face that they would cover", async () => {
-  const layer = await createLayer({ style: "ticket" }, contexts.dark, { ...SCENE, faceY: 450 });
+  const layer = await createLayer({ style: "ticket" }, contexts.dark, {
+    ...SCENE,
+    subjectAreas: [getFaceBand(450)],
+  });
   expect(layer.getPosition(60).y).toBeGreaterThan(450);
 });
 

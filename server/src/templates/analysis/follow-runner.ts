@@ -1,6 +1,7 @@
 // Moves the 9:16 crop of a wider picture so that the runner stays in it.
 import { clamp, lerp, type Point, type Size } from "@kilosnap/core/math";
 import { REEL_FORMAT } from "@kilosnap/core/reels/limits";
+import { getFaceBand } from "@kilosnap/core/reels/stats-placement";
 import { fitSize, readFrames } from "../../render/frames";
 import { FRAME_CENTER, getCropRectangle } from "../../render/framing";
 import type { ScenePlan } from "../../render/plan";
@@ -13,7 +14,7 @@ export interface Detection {
   box: PersonBox;
 }
 
-export interface Framing extends Pick<ScenePlan, "faceY"> {
+export interface Framing extends Pick<ScenePlan, "subjectAreas"> {
   /** The crop centre at a source time. */
   getCenter(timeMs: number): Point;
 }
@@ -111,6 +112,6 @@ export async function followRunner(
   if (!middleBox) return { getCenter: () => FRAME_CENTER };
   return {
     getCenter: createCameraPath(source, track),
-    faceY: (middleBox.y + FACE_FRACTION * middleBox.height) * REEL_FORMAT.height,
+    subjectAreas: [getFaceBand((middleBox.y + FACE_FRACTION * middleBox.height) * REEL_FORMAT.height)],
   };
 }

@@ -10,7 +10,13 @@ import { type EffectFrame, getEffectFrame } from "./effect-frames";
 import { drawFlames } from "./flames";
 import { createNoiseTile } from "./noise";
 import { createPalette } from "./palette";
-import { coverFilmedShoe, createShoeSprite, drawShoe, type ShoeSprite } from "./shoe-sprite";
+import {
+  coverFilmedShoe,
+  createShoeSprite,
+  drawShoe,
+  findLastShoeChange,
+  type ShoeSprite,
+} from "./shoe-sprite";
 import { drawSparks } from "./sparks";
 
 type Disc = Point & { radius: number };
@@ -90,8 +96,8 @@ export function createLayerBuilder(frames: readonly EffectFrame[], colour: AuraC
     return sprite;
   };
   const glow: Effect = {
-    // The glow is large and soft, so half the resolution looks the same at a quarter of the cost.
-    downscale: 2,
+    // The glow is large and soft, so a third of the resolution looks the same at a ninth of the cost.
+    downscale: 3,
     listDiscs: listGlowDiscs,
     draw(context, frame, bounds) {
       coverFilmedShoe(context, frame, getSprite(frame));
@@ -105,8 +111,8 @@ export function createLayerBuilder(frames: readonly EffectFrame[], colour: AuraC
     listDiscs: ({ center, length }) => [{ ...center, radius: RIM_RADIUS * length + MIN_DRAWN_SIDE / 2 }],
     draw: (context, frame) => drawShoe(context, frame, getSprite(frame)),
   };
-  return (sceneFrames: readonly EffectFrame[]) => [
+  return (sceneFrames: readonly EffectFrame[]): SceneLayer[] => [
     createLayer(glow, sceneFrames),
-    createLayer(shoe, sceneFrames),
+    { ...createLayer(shoe, sceneFrames), staticFromFrameIndex: findLastShoeChange(sceneFrames) },
   ];
 }

@@ -5,23 +5,14 @@ import { FRAME_DURATION_MS } from "../../render/timing";
 import { findThrow } from "../../vision/throw/find-throw";
 import { listTrackPoints } from "../../vision/throw/tracked-throw";
 import { addStatsOverlay } from "../stats-layer";
-import type { ClipContext, ClipPlanner } from "../template";
+import type { ClipPlanner } from "../template";
 import { getTrimRange } from "../trim";
 import { createLayerBuilder } from "./aura-layers";
 import { buildEffectFrames, type EffectFrame, getEffectFrame, getGrade } from "./effect-frames";
 import { chooseKeyFrames } from "./key-frames";
 import { synthesiseCatch, synthesiseIgnition, synthesiseRise } from "./sound";
-import { moveStatsClear } from "./stats-position";
+import { listSubjectAreas } from "./subject-areas";
 import { buildTimeline } from "./timeline";
-
-async function addStats(scene: ScenePlan, frame: EffectFrame, context: ClipContext): Promise<ScenePlan> {
-  const withStats = await addStatsOverlay(scene, context);
-  const statsLayers = withStats.layers.slice(scene.layers.length);
-  return {
-    ...withStats,
-    layers: [...scene.layers, ...statsLayers.map((layer) => moveStatsClear(layer, frame))],
-  };
-}
 
 export const planAuraClip: ClipPlanner = async (context) => {
   const { source, request, signal } = context;
@@ -56,12 +47,16 @@ export const planAuraClip: ClipPlanner = async (context) => {
       layers: buildLayers(sceneFrames),
     };
   };
-  const holdScene = planGlowScene(catchIndex, frames.length, synthesiseCatch);
+  const holdScene = {
+    ...planGlowScene(catchIndex, frames.length, synthesiseCatch),
+    subjectAreas: listSubjectAreas(getEffectFrame(frames, catchIndex)),
+  };
   const scenes = [
     throwScene,
     planGlowScene(ignitionIndex, returnIndex, synthesiseIgnition),
     planGlowScene(returnIndex, catchIndex, synthesiseRise),
-    await addStats(holdScene, getEffectFrame(frames, catchIndex), context),
+    await addStatsOverlay(holdScene, context),
   ];
-  return { scenes, track: listTrackPoints(trackedThrow) };
+  // One encoder keeps the job under 1 GB.
+  return { scenes, track: listTrackPoints(trackedThrow), encoderCount: 1 };
 };

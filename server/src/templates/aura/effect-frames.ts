@@ -2,6 +2,7 @@
 import { clamp, getDistance, lerp, type Point, type Size } from "@kilosnap/core/math";
 import { REEL_FORMAT } from "@kilosnap/core/reels/limits";
 import { FRAME_CENTER, getCropRectangle, mapToOutput } from "../../render/framing";
+import type { Grade } from "../../render/plan";
 import type { ShoeCutout, TrackedThrow } from "../../vision/throw/tracked-throw";
 import { smoothstep } from "./easing";
 import { planCropCenters } from "./follow-crop";
@@ -126,10 +127,7 @@ export function buildEffectFrames(
 }
 
 /** Dims the scene while the shoe burns, so that the aura shines in daylight, and flashes at the catch. */
-export function getGrade({ intensity, framesSinceCatch }: EffectFrame): {
-  brightness: number;
-  saturation: number;
-} {
+export function getGrade({ intensity, framesSinceCatch }: EffectFrame): Grade {
   return {
     brightness: 1 - 0.38 * intensity + 0.6 * getPulse(framesSinceCatch, 1, 2),
     saturation: 1 - 0.2 * intensity,

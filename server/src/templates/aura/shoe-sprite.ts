@@ -7,10 +7,10 @@ import { smoothstep } from "./easing";
 import { type EffectFrame, getGrade } from "./effect-frames";
 import { HEAT_LEVEL_COUNT, type Palette } from "./palette";
 
-/** All three have the size of the cutout's patch. */
+/** Both have the size of the cutout's patch. */
 export interface ShoeSprite {
-  shoe: Canvas;
-  rim: Canvas;
+  /** The shoe under its rim. */
+  picture: Canvas;
   /** Pixels to the shoe's outline; 0 on the shoe. */
   distances: Plane;
 }
@@ -74,11 +74,9 @@ export function createShoeSprite(
     rimPixels[4 * index + 3] =
       255 * (1 - smoothstep(0.6, 1.8, rimPosition)) * (1 - smoothstep(0.2, 0.9, coverage));
   }
-  return {
-    shoe: createCanvasFromPixels(shoePixels, patch),
-    rim: createCanvasFromPixels(rimPixels, patch),
-    distances,
-  };
+  const picture = createCanvasFromPixels(shoePixels, patch);
+  picture.getContext("2d").drawImage(createCanvasFromPixels(rimPixels, patch), 0, 0);
+  return { picture, distances };
 }
 
 function drawOverPatch(
@@ -129,7 +127,19 @@ export function drawShoe(context: SKRSContext2D, frame: EffectFrame, sprite: Sho
   context.rotate(frame.rotation);
   context.translate(-frame.filmedCenter.x, -frame.filmedCenter.y);
   context.globalAlpha = getTakeover(frame);
-  drawOverPatch(context, sprite.shoe, frame);
-  drawOverPatch(context, sprite.rim, frame);
+  drawOverPatch(context, sprite.picture, frame);
   context.restore();
+}
+
+/** Index of the last of `frames` on which `drawShoe` draws another picture than on the frame before. */
+export function findLastShoeChange(frames: readonly EffectFrame[]): number {
+  return frames.findLastIndex((frame, index) => {
+    const previous = frames[index - 1];
+    return (
+      previous?.cutout !== frame.cutout ||
+      previous.rotation !== frame.rotation ||
+      getDistance(previous.center, frame.center) > 0 ||
+      getTakeover(previous) !== getTakeover(frame)
+    );
+  });
 }

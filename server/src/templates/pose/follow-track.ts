@@ -1,5 +1,6 @@
 // Pans the 9:16 crop of a wider picture along a person's track.
-import type { Point } from "@kilosnap/core/math";
+import type { Point, Rectangle } from "@kilosnap/core/math";
+import { getFaceBand } from "@kilosnap/core/reels/stats-placement";
 import { findFrameIndex, getFrameTime } from "../../render/frame-times";
 import { FRAME_CENTER, getCropRectangle, mapToOutput } from "../../render/framing";
 import type { ScenePlan, SceneTiming } from "../../render/plan";
@@ -29,9 +30,9 @@ export function followTrack(
   return (timeMs) => ({ ...FRAME_CENTER, x: (getSmoothedX(timeMs) + offsetX) / source.width });
 }
 
-/** The output row of the tracked person's face near source time `timeMs`. */
-export function getFaceY(source: MediaSource, track: PoseTrack, timeMs: number): number {
-  return mapToOutput(findInterval(track, timeMs).previous.pose.nose, getCropRectangle(source)).y;
+/** The output rows of the tracked person's face near source time `timeMs`. */
+export function getFaceArea(source: MediaSource, track: PoseTrack, timeMs: number): Rectangle {
+  return getFaceBand(mapToOutput(findInterval(track, timeMs).previous.pose.nose, getCropRectangle(source)).y);
 }
 
 /** The time of the source frame that an output frame shows. */

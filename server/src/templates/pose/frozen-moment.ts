@@ -1,7 +1,7 @@
 // The scenes that Running Man Freeze and Spider Shot share: play to a pose, freeze under an effect, play on.
 import { lerp, type Rectangle } from "@kilosnap/core/math";
 import { getCropRectangle } from "../../render/framing";
-import type { SceneLayer, ScenePlan } from "../../render/plan";
+import type { Grade, SceneLayer, ScenePlan } from "../../render/plan";
 import type { MediaSource } from "../../render/probe";
 import { convertToFrames } from "../../render/timing";
 import { listJoints } from "../../vision/models/pose-landmarker";
@@ -10,13 +10,14 @@ import { addClosingStats } from "../stats-layer";
 import type { ClipContext, ClipPlan } from "../template";
 import { getEntranceProgress } from "./effect-layer";
 import { getSampleRange, type Moment } from "./find-people";
-import { createFollowingScene, type CropPath, followTrack, getFaceY } from "./follow-track";
+import { createFollowingScene, type CropPath, followTrack, getFaceArea } from "./follow-track";
 import { getPlayedRange } from "./played-range";
 
 export interface FreezeEffect {
-  layers: SceneLayer[];
+  /** Runs while the stats are prepared. */
+  createLayers(): Promise<SceneLayer[]>;
   /** The grade that the footage under the layers fades to. */
-  grade: { brightness: number; saturation: number };
+  grade: Grade;
 }
 
 const FREEZE_DURATION_MS = 1600;
@@ -39,7 +40,7 @@ export function getFrozenCrop(source: MediaSource, moment: Moment): Rectangle {
 export async function planFrozenMoment(
   context: ClipContext,
   moment: Moment,
-  { layers, grade }: FreezeEffect,
+  { createLayers, grade }: FreezeEffect,
 ): Promise<ClipPlan> {
   const { source } = context;
   const atMs = moment.sample.timeMs;
@@ -49,6 +50,15 @@ export async function planFrozenMoment(
     endMs: Math.min(presence.endMs, atMs + LEAD_OUT_MS),
   });
   const cropPath = getCropPath(source, moment);
+
+  const closingScene = {
+    ...createFollowingScene(source, { type: "play", startMs: atMs, endMs }, cropPath),
+    subjectAreas: [getFaceArea(source, moment.track, endMs)],
+  };
+  const [frozenLayers, closingScenes] = await Promise.all([
+    createLayers(),
+    addClosingStats([closingScene], context),
+  ]);
 
   const frozenScene: ScenePlan = {
     ...createFollowingScene(source, { type: "freeze", atMs, durationMs: FREEZE_DURATION_MS }, cropPath),
@@ -60,17 +70,11 @@ export async function planFrozenMoment(
       };
     },
     audio: "silent",
-    layers,
+    layers: frozenLayers,
   };
-  const scenes = [
-    frozenScene,
-    {
-      ...createFollowingScene(source, { type: "play", startMs: atMs, endMs }, cropPath),
-      faceY: getFaceY(source, moment.track, endMs),
-    },
-  ];
+  const scenes = [frozenScene, ...closingScenes];
   if (convertToFrames(atMs - startMs) > 0) {
     scenes.unshift(createFollowingScene(source, { type: "play", startMs, endMs: atMs }, cropPath));
   }
-  return { scenes: await addClosingStats(scenes, context) };
+  return { scenes };
 }

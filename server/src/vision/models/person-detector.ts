@@ -1,5 +1,5 @@
 // Finds people with MediaPipe's SSD MobileNetV2 object detector.
-import { clamp, lerp, type Rectangle } from "@kilosnap/core/math";
+import { clamp, getIntersectionArea, lerp, type Rectangle } from "@kilosnap/core/math";
 import type { RgbImage } from "../image";
 import { sampleRegion } from "./region";
 import { applySigmoid, createModelRunner } from "./runtime";
@@ -68,10 +68,8 @@ function decodeBox(anchor: Anchor, encoding: Float32Array): Rectangle {
 
 /** The intersection as a fraction of the smaller box, so that a torso inside a whole body counts as 1. */
 function measureOverlap(first: Rectangle, second: Rectangle): number {
-  const width = Math.min(first.x + first.width, second.x + second.width) - Math.max(first.x, second.x);
-  const height = Math.min(first.y + first.height, second.y + second.height) - Math.max(first.y, second.y);
   const smallerArea = Math.min(first.width * first.height, second.width * second.height);
-  return (Math.max(0, width) * Math.max(0, height)) / smallerArea;
+  return getIntersectionArea(first, second) / smallerArea;
 }
 
 /** Resolves to one box per person, highest score first. */

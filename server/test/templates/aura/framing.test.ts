@@ -1,11 +1,12 @@
 // Where the Shoe Aura reel turns, how its crop follows the shoe, and where its stats go.
 import type { Point } from "@kilosnap/core/math";
+import { getStatsRectangle } from "@kilosnap/core/reels/stats-placement";
 import { getCropRectangle } from "@kilosnap/server/render/framing";
 import { FRAME_DURATION_MS } from "@kilosnap/server/render/timing";
 import { planCropCenters } from "@kilosnap/server/templates/aura/follow-crop";
 import { chooseKeyFrames } from "@kilosnap/server/templates/aura/key-frames";
 import { interpolateShoe } from "@kilosnap/server/templates/aura/shoe-path";
-import { moveStatsClear } from "@kilosnap/server/templates/aura/stats-position";
+import { listSubjectAreas } from "@kilosnap/server/templates/aura/subject-areas";
 import { buildTimeline } from "@kilosnap/server/templates/aura/timeline";
 import { createPlane } from "@kilosnap/server/vision/throw/plane";
 import type { ShoeCutout, TrackedThrow } from "@kilosnap/server/vision/throw/tracked-throw";
@@ -73,28 +74,23 @@ describe("the crop of a landscape clip", () => {
 });
 
 describe("the stats", () => {
-  const layer = {
-    size: { width: 600, height: 400 },
-    getPosition: () => ({ x: 240, y: 270 }),
-    drawFrame: () => undefined,
-  };
+  const placeStats = (center: Point, length: number, trailEndX = center.x) =>
+    getStatsRectangle(
+      { width: 600, height: 500 },
+      listSubjectAreas({ center, length, trail: [center, { x: trailEndX, y: center.y - 300 }] }),
+    );
 
-  test("stay at the top when the thrower is below them", () => {
-    const moved = moveStatsClear(layer, { center: { x: 500, y: 1400 }, length: 120 });
-
-    expect(moved.getPosition(0).y).toBe(270);
+  test("stay centred at the top when the thrower is below them", () => {
+    expect(placeStats({ x: 500, y: 1400 }, 120)).toMatchObject({ x: 216, y: 270, height: 540 });
   });
 
-  test("move below the shoe when the thrower fills the frame", () => {
-    const moved = moveStatsClear(layer, { center: { x: 500, y: 1100 }, length: 240 });
+  test("go to the left of a thrower whose shoe returns from the left", () => {
+    const { x, width } = placeStats({ x: 450, y: 1200 }, 240, 0);
 
-    expect(moved.getPosition(0).y).toBeGreaterThan(1100 + 120);
+    expect(x + width).toBeLessThan(500);
   });
 
-  test("shrink to fit between a low shoe and the bottom edge", () => {
-    const moved = moveStatsClear(layer, { center: { x: 500, y: 1420 }, length: 260 });
-
-    expect(moved.getPosition(0).y).toBeGreaterThan(1420 + 130);
-    expect(moved.getPosition(0).y + moved.size.height).toBeLessThan(1920);
+  test("go to the right of a thrower whose shoe returns from the right", () => {
+    expect(placeStats({ x: 630, y: 1200 }, 240, 1080).x).toBeGreaterThan(580);
   });
 });
