@@ -10,6 +10,9 @@ import type { MediaSource } from "./probe";
 const BYTES_PER_PIXEL = { gray: 1, rgb24: 3, rgba: 4 } as const;
 export type PixelFormat = keyof typeof BYTES_PER_PIXEL;
 
+const MAX_QUEUED_FRAMES = 30;
+const MAX_QUEUED_BYTES = 8_000_000;
+
 export interface Frame extends Size {
   /** The frame's own presentation time; a scene that names it shows exactly this frame. */
   timeMs: number;
@@ -86,6 +89,15 @@ function buildPictureFilters(source: MediaSource, { size, crop, pixelFormat }: F
   ];
 }
 
+/** A pipe holds less than one frame, so without a queue the decoder and the caller would keep waiting for each other. */
+function buildQueuedOutputArguments(frameByteCount: number): string[] {
+  const queueSize = Math.min(MAX_QUEUED_FRAMES, Math.ceil(MAX_QUEUED_BYTES / frameByteCount));
+  return [
+    ...["-c:v", "rawvideo", "-threads", "1"],
+    ...["-f", "fifo", "-fifo_format", "rawvideo", "-queue_size", String(queueSize), "pipe:1"],
+  ];
+}
+
 /** Regroups a byte stream into buffers of `frameByteCount`. */
 export async function* splitFrames(
   chunks: AsyncIterable<Buffer>,
@@ -120,7 +132,7 @@ async function readPhoto(source: MediaSource, { size, crop, pixelFormat }: Frame
   }
 }
 
-/** Memory stays bounded: the decoder waits while the caller works on a frame. A photo yields one frame. */
+/** Memory stays bounded: the decoder runs only a few frames ahead of the caller. A photo yields one frame. */
 export async function* readFrames(
   source: MediaSource,
   options: FrameOptions & FrameSelection,
@@ -132,6 +144,8 @@ export async function* readFrames(
   const [firstIndex] = frameIndexes;
   if (firstIndex === undefined) return;
 
+  const { width, height } = options.size;
+  const frameByteCount = width * height * BYTES_PER_PIXEL[options.pixelFormat];
   const filters = [...buildSelectFilters(source, frameIndexes), ...buildPictureFilters(source, options)];
   const output = streamFfmpeg(
     [
@@ -140,14 +154,13 @@ export async function* readFrames(
       ...buildSeekArguments(source, firstIndex),
       ...buildInputArguments(source.path),
       ...["-map", "0:v:0", "-vf", filters.join(","), "-fps_mode", "passthrough"],
-      ...["-frames:v", String(frameIndexes.length), "-threads", "1", "-f", "rawvideo", "pipe:1"],
+      ...["-frames:v", String(frameIndexes.length), ...buildQueuedOutputArguments(frameByteCount)],
     ],
     { signal: options.signal },
   );
 
-  const { width, height } = options.size;
   let position = 0;
-  for await (const data of splitFrames(output, width * height * BYTES_PER_PIXEL[options.pixelFormat])) {
+  for await (const data of splitFrames(output, frameByteCount)) {
     yield { width, height, data, timeMs: getFrameTime(source, frameIndexes[position++] ?? firstIndex) };
   }
 }
