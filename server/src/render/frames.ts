@@ -1,4 +1,5 @@
 // Decodes upright, tone-mapped, scaled frames for analysis, one at a time.
+import { availableParallelism } from "node:os";
 import type { Rectangle, Size } from "@kilosnap/core/math";
 import sharp from "sharp";
 import { JobError } from "../jobs/job-error";
@@ -10,6 +11,9 @@ import type { MediaSource } from "./probe";
 const BYTES_PER_PIXEL = { gray: 1, rgb24: 3, rgba: 4 } as const;
 export type PixelFormat = keyof typeof BYTES_PER_PIXEL;
 
+/** Decoder threads wait for each other's frames, so it takes two per core to use all cores. Each decodes a frame ahead. */
+const LONG_READ_THREAD_COUNT = Math.min(2 * availableParallelism(), 8);
+const MIN_LONG_READ_FRAMES = 100;
 const MAX_QUEUED_FRAMES = 30;
 const MAX_QUEUED_BYTES = 8_000_000;
 
@@ -149,6 +153,7 @@ export async function* readFrames(
   const filters = [...buildSelectFilters(source, frameIndexes), ...buildPictureFilters(source, options)];
   const output = streamFfmpeg(
     [
+      ...(frameIndexes.length >= MIN_LONG_READ_FRAMES ? ["-threads", String(LONG_READ_THREAD_COUNT)] : []),
       ...(options.keyframesOnly ? ["-skip_frame", "nokey"] : []),
       ...(options.fastDecode ? ["-skip_loop_filter", "all"] : []),
       ...buildSeekArguments(source, firstIndex),
