@@ -20,6 +20,7 @@ const NATIVE_ONLY_PACKAGES = [
   "react-native-compressor",
   "react-native-health",
   "react-native-health-connect",
+  "react-native-view-shot",
 ];
 
 function forbidWorkspaces(...workspaceNames) {

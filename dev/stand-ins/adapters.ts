@@ -14,6 +14,7 @@ import { ocr } from "./ocr";
 import { shareSheet, system, tokenStore } from "./system";
 import { transfers } from "./transfers";
 import { videoProcessor } from "./video";
+import { viewCapture } from "./view-capture";
 
 function rejectOfflineCall(): Promise<never> {
   return Promise.reject(new BackendError("network", "The phone panel has isOffline=true"));
@@ -36,5 +37,6 @@ export const adapters: Adapters = {
   system,
   tokenStore,
   videoProcessor,
+  viewCapture,
   DateTimeDialog,
 };

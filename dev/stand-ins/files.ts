@@ -1,6 +1,5 @@
 // The app's documents directory, on the simulated phone's disk.
 import type { FileStore } from "@kilosnap/mobile/src/services/adapters/files.types";
-import { toUint8Array } from "js-base64";
 import {
   deleteBlobs,
   fetchBlob,
@@ -17,17 +16,10 @@ export function getDocumentKey(path: string): string {
   return DOCUMENTS_PREFIX + path;
 }
 
-/** In a browser, view-shot's temporary file is a data URL of megabytes, which `fetch` decodes ten times slower. */
-async function readSource(sourceUri: string): Promise<Blob> {
-  const [header, type] = /^data:([^;,]+);base64,/.exec(sourceUri) ?? [];
-  if (!header) return fetchBlob(sourceUri);
-  return new Blob([new Uint8Array(toUint8Array(sourceUri.slice(header.length)))], { type });
-}
-
 export const files: FileStore = {
   getUri: (path) => getBlobUrl(getDocumentKey(path)),
   hasFile: async (path) => listBlobKeys(DOCUMENTS_PREFIX).includes(getDocumentKey(path)),
-  importFile: async (sourceUri, path) => writeBlob(getDocumentKey(path), await readSource(sourceUri)),
+  importFile: async (sourceUri, path) => writeBlob(getDocumentKey(path), await fetchBlob(sourceUri)),
   deletePath: (path) => deleteBlobs([getDocumentKey(path), ...listBlobKeys(getDocumentKey(`${path}/`))]),
   deleteTemporaryFile: async (uri) => revokeTemporaryUrl(uri),
   getByteCount: async (path) => getBlob(getDocumentKey(path)).size,

@@ -15,6 +15,7 @@ import { createSystem } from "./system.adapter";
 import { tokenStore } from "./token-store.adapter";
 import { transfers } from "./transfers.adapter";
 import { videoProcessor } from "./video.adapter";
+import { viewCapture } from "./view-capture.adapter";
 
 export function createNativeAdapters(apiUrl: string): Adapters {
   const baseUrl = apiUrl.trim().replace(/\/+$/, "");
@@ -30,6 +31,7 @@ export function createNativeAdapters(apiUrl: string): Adapters {
     system: createSystem(baseUrl),
     tokenStore,
     videoProcessor,
+    viewCapture,
     DateTimeDialog: Platform.OS === "android" ? AndroidDateTimeDialog : IosDateTimeDialog,
   };
 }

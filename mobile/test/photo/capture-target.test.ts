@@ -6,7 +6,7 @@ import { useCaptureTarget } from "../../src/hooks/photo/useCaptureTarget";
 const request = { kind: "sticker", path: "exports/sticker.png" } as const;
 
 function renderTarget({ isRequested }: { isRequested: boolean }) {
-  const capture = { id: "1", request, resolve: jest.fn(), reject: jest.fn() };
+  const capture = { request, resolve: jest.fn(), reject: jest.fn() };
   const writeTarget = jest.fn(async () => undefined);
   const { result, rerender } = renderHook((pending) => useCaptureTarget(pending, writeTarget), {
     initialProps: isRequested ? capture : null,

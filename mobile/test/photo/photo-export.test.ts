@@ -1,16 +1,12 @@
-// Capture results that only a phone produces: a blank image and a path without a scheme.
+// A blank capture, which only a phone produces.
 import { describe, expect, jest, test } from "@jest/globals";
 import { CENTERED_CROP } from "@kilosnap/core/photo/frame";
 import { createPhotoSample } from "@kilosnap/core/photo/sample";
-import type { View } from "react-native";
-import { captureRef } from "react-native-view-shot";
 import type { FileStore } from "../../src/services/adapters/files.types";
-import { captureViewAsJpeg } from "../../src/services/photo/capture.service";
 import { readPhotoSample } from "../../src/services/photo/photo-sample.service";
 import { createExportFile, type CaptureImage } from "../../src/services/photo/photo-export.service";
 import type { PhotoEdit } from "../../src/store/photo-edit.types";
 
-jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn(), releaseCapture: jest.fn() }));
 jest.mock("../../src/services/photo/photo-sample.service", () => ({ readPhotoSample: jest.fn() }));
 
 const EDIT = { photo: { width: 3024, height: 4032 }, frame: "original", crop: CENTERED_CROP } as PhotoEdit;
@@ -23,7 +19,6 @@ function createFiles(byteCount = SMALL_BYTE_COUNT): FileStore {
     getUri: (path: string) => `file:///documents/${path}`,
     getByteCount: async () => byteCount,
     deletePath: jest.fn(),
-    importFile: jest.fn(),
   } as Partial<FileStore> as FileStore;
 }
 
@@ -56,13 +51,3 @@ describe("createExportFile", () => {
     expect(file).toEqual({ uri: expect.stringMatching(/\.jpg$/), mimeType: "image/jpeg", isReduced: false });
   });
 });
-
-test.each(["/tmp/capture.jpg", "file:///tmp/capture.jpg"])(
-  "the capture result %s is imported as a file URI",
-  async (result) => {
-    jest.mocked(captureRef).mockResolvedValue(result);
-    const files = createFiles();
-    await captureViewAsJpeg(files, {} as View, "exports/photo.jpg");
-    expect(files.importFile).toHaveBeenCalledWith("file:///tmp/capture.jpg", "exports/photo.jpg");
-  },
-);

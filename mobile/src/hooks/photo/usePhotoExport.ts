@@ -2,7 +2,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { INLINE_ERROR_META } from "../../query/queryClient";
-import { createId } from "../../services/id.service";
 import { markPhotoReady } from "../../services/photo/photo-draft.service";
 import {
   createExportFile,
@@ -20,7 +19,6 @@ export interface ExportOptions {
 
 /** A picture that the export stage must mount and write, settling the promise when it has. */
 export interface PendingCapture {
-  id: string;
   request: CaptureRequest;
   resolve: () => void;
   reject: (error: unknown) => void;
@@ -32,7 +30,7 @@ export function usePhotoExport(project: PhotoProject) {
 
   function captureImage(request: CaptureRequest): Promise<void> {
     return new Promise<void>((resolve, reject) => {
-      setPendingCapture({ id: createId(), request, resolve, reject });
+      setPendingCapture({ request, resolve, reject });
     }).finally(() => setPendingCapture(null));
   }
 

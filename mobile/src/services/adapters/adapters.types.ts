@@ -5,7 +5,7 @@ import type { HealthReader } from "./health.types";
 import type { MediaLibrary } from "./library.types";
 import type { Notifier } from "./notifications.types";
 import type { OcrReader } from "./ocr.types";
-import type { DateTimeDialog, DeviceSystem, ShareSheet, TokenStore } from "./system.types";
+import type { DateTimeDialog, DeviceSystem, ShareSheet, TokenStore, ViewCapture } from "./system.types";
 import type { Camera, VideoProcessor } from "./video.types";
 
 export interface Adapters {
@@ -20,5 +20,6 @@ export interface Adapters {
   system: DeviceSystem;
   tokenStore: TokenStore;
   videoProcessor: VideoProcessor;
+  viewCapture: ViewCapture;
   DateTimeDialog: DateTimeDialog;
 }

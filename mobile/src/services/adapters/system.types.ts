@@ -1,5 +1,6 @@
-// Small operating system services: secure storage, sharing, connectivity, app state and date input.
+// Small operating system services: secure storage, sharing, view capture, connectivity, app state and date input.
 import type { ComponentType } from "react";
+import type { View } from "react-native";
 import type { MediaMimeType } from "./library.types";
 
 export interface TokenStore {
@@ -12,6 +13,14 @@ export interface TokenStore {
 export interface ShareSheet {
   /** Shares one file without a caption. Resolves on cancel too. */
   shareFile(uri: string, mimeType: MediaMimeType): Promise<void>;
+}
+
+export interface ViewCapture {
+  /**
+   * Writes a mounted view to `path` of the `FileStore`, at the screen's pixel density. `quality` is from 0 to 1.
+   * A capture is new pixels, so it has no location metadata.
+   */
+  writeJpeg(view: View, path: string, quality: number): Promise<void>;
 }
 
 /** An observable boolean in the shape that `useSyncExternalStore` takes. */

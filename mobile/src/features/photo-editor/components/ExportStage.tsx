@@ -7,7 +7,7 @@ import { useCaptureTarget } from "../../../hooks/photo/useCaptureTarget";
 import { useOverlayScene } from "../../../hooks/photo/useOverlayScene";
 import type { PendingCapture } from "../../../hooks/photo/usePhotoExport";
 import { useAdapters } from "../../../hooks/useAdapters";
-import { captureSvgAsPng, captureViewAsJpeg } from "../../../services/photo/capture.service";
+import { captureSvgAsPng } from "../../../services/photo/capture.service";
 import { getPhotoPath } from "../../../services/photo/photo-draft.service";
 import type { PhotoProject } from "../../../store/project.types";
 import { fixedColors } from "../../../theme/tokens";
@@ -15,6 +15,7 @@ import { SceneShapes } from "../../overlay/components/SceneShapes";
 import { getRectangleStyle } from "../getRectangleStyle";
 import { PlacedOverlay } from "./PlacedOverlay";
 
+const JPEG_QUALITY = 0.92;
 const STICKER_PIXELS_PER_UNIT = 4;
 
 interface ExportStageProps {
@@ -23,9 +24,9 @@ interface ExportStageProps {
 }
 
 function PhotoStage({ project, capture, scene }: ExportStageProps & { scene: Scene }) {
-  const { files } = useAdapters();
+  const { files, viewCapture } = useAdapters();
   const { targetRef, handleReady, handleError } = useCaptureTarget<View>(capture, (view, path) =>
-    captureViewAsJpeg(files, view, path),
+    viewCapture.writeJpeg(view, path, JPEG_QUALITY),
   );
   const { photo, frame, crop, placement } = project.edit;
   const size = capture?.request.kind === "photo" ? capture.request.size : getExportSize(photo, frame, crop);
