@@ -48,8 +48,21 @@ test("acceptance 7: KM Splits with 5 clips shows the overlay only on the final s
 
   expect(listScenes(frames)).toEqual(COLOURS);
   const earlierFrames = frames.filter((frame) => identifyClip(frame) !== "purple");
-  expect(Math.max(...earlierFrames.map(measureDrawnFraction))).toBe(0);
+  expect(Math.max(...earlierFrames.map((frame) => measureDrawnFraction(frame)))).toBe(0);
   expect(measureDrawnFraction(getItem(frames, -1))).toBeGreaterThan(0.1);
+});
+
+test("stats moved to the middle leave the top third of the last scene clear", async ({ page, phone }) => {
+  await installRun(phone, 1, [1]);
+  await openTemplate(page, "KM Splits");
+  await page.getByRole("button", { name: /^Last scene/ }).click();
+  await page.getByRole("radio", { name: "Middle" }).click();
+  await tapButton(page, "Close");
+
+  const lastFrame = getItem(await renderAndDecode(page, phone), -1);
+
+  expect(measureDrawnFraction(lastFrame, { heightFraction: 1 / 3 })).toBe(0);
+  expect(measureDrawnFraction(lastFrame)).toBeGreaterThan(0.1);
 });
 
 test("a missing kilometre blocks the reel until another clip is chosen for it", async ({ page, phone }) => {

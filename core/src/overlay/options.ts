@@ -11,6 +11,9 @@ export type OverlayAccent = z.infer<typeof overlayAccentSchema>;
 export const overlayInkSchema = z.enum(["light", "dark"]);
 export type OverlayInk = z.infer<typeof overlayInkSchema>;
 
+export const statsPositionSchema = z.enum(["top", "middle"]);
+export type StatsPosition = z.infer<typeof statsPositionSchema>;
+
 export const overlayFieldsSchema = z.object({
   distance: z.boolean(),
   time: z.boolean(),
@@ -28,5 +31,7 @@ export const overlayOptionsSchema = z.object({
   accent: overlayAccentSchema.default("volt"),
   /** Colour of text drawn straight on the picture. In a job request, absent lets the server choose. */
   ink: overlayInkSchema.optional(),
+  /** Reels only. Absent is the top, unless the server finds the runner's face there. */
+  position: statsPositionSchema.optional(),
 });
 export type OverlayOptions = z.infer<typeof overlayOptionsSchema>;

@@ -1,6 +1,7 @@
 // The run's stats, animated over a scene: they rise in, count up and then hold.
 import { clamp } from "@kilosnap/core/math";
 import { buildOverlayScene, resolveStyle } from "@kilosnap/core/overlay/build-scene";
+import type { StatsPosition } from "@kilosnap/core/overlay/options";
 import { createRectangle, formatPathData } from "@kilosnap/core/overlay/outline";
 import { OVERLAY_COLORS } from "@kilosnap/core/overlay/palette";
 import { type Scene, SCENE_MARGIN, type Shape } from "@kilosnap/core/overlay/scene";
@@ -54,7 +55,7 @@ function paintShadows({ width, height, shapes }: Scene, scale: number) {
 export function addCountingOverlay(
   scene: ScenePlan,
   buildScene: (progress: number) => Scene,
-  { hasEntrance }: { hasEntrance: boolean },
+  { hasEntrance, position }: { hasEntrance: boolean; position?: StatsPosition },
 ): ScenePlan {
   const timing = extendTiming(scene.timing, MIN_STATS_SCENE_MS);
   const staticFromFrameIndex = Math.min(
@@ -62,7 +63,10 @@ export function addCountingOverlay(
     countSceneFrames(timing) - convertToFrames(STATS_HOLD_MS),
   );
   const finalScene = buildScene(1);
-  const { x, y, width, height } = getStatsRectangle(finalScene, scene.subjectAreas);
+  const { x, y, width, height } = getStatsRectangle(finalScene, {
+    position,
+    subjectAreas: scene.subjectAreas,
+  });
   const scale = width / finalScene.width;
   const shadows = paintShadows(finalScene, scale);
   const getEntrance = (frameIndex: number) =>
@@ -106,7 +110,11 @@ export async function addStatsOverlay(scene: ScenePlan, context: ClipContext): P
 
   // The other styles have their own background, so no frame is decoded for them.
   const choosesInk = overlay.ink === undefined && resolveStyle(run, overlay.style) === "numbers";
-  const area = getStatsRectangle(buildOverlayScene(run, overlay), scene.subjectAreas);
+  const { position } = overlay;
+  const area = getStatsRectangle(buildOverlayScene(run, overlay), {
+    position,
+    subjectAreas: scene.subjectAreas,
+  });
   const { ink, hasScrim } = choosesInk
     ? await chooseContrast(area, scene, context)
     : { ink: overlay.ink, hasScrim: false };
@@ -114,7 +122,7 @@ export async function addStatsOverlay(scene: ScenePlan, context: ClipContext): P
     const overlayScene = buildOverlayScene(run, { ...overlay, ink }, progress);
     return hasScrim ? addScrim(overlayScene) : overlayScene;
   };
-  return addCountingOverlay(scene, buildScene, { hasEntrance: true });
+  return addCountingOverlay(scene, buildScene, { hasEntrance: true, position });
 }
 
 /** Adds the stats to the last of a clip's `scenes` when that clip ends the reel. */

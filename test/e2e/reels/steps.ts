@@ -80,10 +80,10 @@ export function listScenes(frames: Frame[]): (string | undefined)[] {
     .filter((colour, index, colours) => index === 0 || colour !== colours[index - 1]);
 }
 
-/** The fraction of a flat-coloured frame, above its frame number, on which something is drawn. */
-export function measureDrawnFraction(frame: Frame): number {
+/** The fraction of a flat-coloured frame on which something is drawn, by default above its frame number. */
+export function measureDrawnFraction(frame: Frame, { heightFraction = 0.9 } = {}): number {
   const background = getPixel(frame, BARE_POINT);
-  const rowCount = Math.floor(frame.height * 0.9);
+  const rowCount = Math.floor(frame.height * heightFraction);
   let drawnCount = 0;
   for (let row = 0; row < rowCount; row++) {
     for (let column = 0; column < frame.width; column++) {

@@ -77,7 +77,13 @@ describe("the stats", () => {
   const placeStats = (center: Point, length: number, trailEndX = center.x) =>
     getStatsRectangle(
       { width: 600, height: 500 },
-      listSubjectAreas({ center, length, trail: [center, { x: trailEndX, y: center.y - 300 }] }),
+      {
+        subjectAreas: listSubjectAreas({
+          center,
+          length,
+          trail: [center, { x: trailEndX, y: center.y - 300 }],
+        }),
+      },
     );
 
   test("stay centred at the top when the thrower is below them", () => {

@@ -5,6 +5,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
+import { ChipGroup } from "../../../components/ChipGroup";
 import { Icon } from "../../../components/Icon";
 import { ListRow } from "../../../components/ListRow";
 import { Row } from "../../../components/Row";
@@ -18,6 +19,12 @@ import { OverlayControls } from "../../overlay/components/OverlayControls";
 import { LastScenePreview } from "./LastScenePreview";
 import { RunChooser } from "./RunChooser";
 import { SoundRow } from "./SoundRow";
+
+const POSITION_OPTIONS = [
+  { value: "auto", label: "Auto" },
+  { value: "top", label: "Top" },
+  { value: "middle", label: "Middle" },
+] as const;
 
 function LastSceneSheet({ draft, onClose }: { draft: ReelDraft; onClose: () => void }) {
   const { project } = draft;
@@ -54,6 +61,23 @@ function LastSceneSheet({ draft, onClose }: { draft: ReelDraft; onClose: () => v
             </>
           }
         />
+        {overlay && (
+          <ListRow
+            title="Position"
+            trailing={
+              <ChipGroup
+                label="Stats position"
+                options={POSITION_OPTIONS}
+                value={overlay.position ?? "auto"}
+                onChange={(value) =>
+                  draft.updateEdit({
+                    overlay: { ...overlay, position: value === "auto" ? undefined : value },
+                  })
+                }
+              />
+            }
+          />
+        )}
         <SoundRow draft={draft} />
       </View>
     </Sheet>

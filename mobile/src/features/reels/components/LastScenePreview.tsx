@@ -19,7 +19,9 @@ const WINDOW_HEIGHT_FRACTION = 0.4;
 
 /** In fractions of the reel. */
 function getStatsArea(run: Run, overlay: OverlayOptions): Rectangle {
-  const { x, y, width, height } = getStatsRectangle(buildOverlayScene(run, overlay));
+  const { x, y, width, height } = getStatsRectangle(buildOverlayScene(run, overlay), {
+    position: overlay.position,
+  });
   return {
     x: x / REEL_FORMAT.width,
     y: y / REEL_FORMAT.height,
