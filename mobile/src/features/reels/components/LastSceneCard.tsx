@@ -62,21 +62,19 @@ function LastSceneSheet({ draft, onClose }: { draft: ReelDraft; onClose: () => v
           }
         />
         {overlay && (
-          <ListRow
-            title="Position"
-            trailing={
-              <ChipGroup
-                label="Stats position"
-                options={POSITION_OPTIONS}
-                value={overlay.position ?? "auto"}
-                onChange={(value) =>
-                  draft.updateEdit({
-                    overlay: { ...overlay, position: value === "auto" ? undefined : value },
-                  })
-                }
-              />
-            }
-          />
+          <Row justify="space-between" wrap>
+            <AppText variant="strong">Position</AppText>
+            <ChipGroup
+              label="Stats position"
+              options={POSITION_OPTIONS}
+              value={overlay.position ?? "auto"}
+              onChange={(value) =>
+                draft.updateEdit({
+                  overlay: { ...overlay, position: value === "auto" ? undefined : value },
+                })
+              }
+            />
+          </Row>
         )}
         <SoundRow draft={draft} />
       </View>
