@@ -38,18 +38,22 @@ const MIN_PRESENCE = 0.5;
 /** The presence output also accepts hills and furniture; their joints average under this confidence. */
 const MIN_MEAN_CONFIDENCE = 0.48;
 
-function createLandmarkRunner(variant: string) {
+/** The outputs are the landmarks, the presence, the mask and the heatmaps. The mask takes a quarter of the time. */
+const MASK_OUTPUT_INDEX = 2;
+
+function createLandmarkRunner(variant: string, omittedOutputIndex?: number) {
   return createModelRunner({
     specifier: `@mediapipe/pose/pose_landmark_${variant}.tflite`,
     inputSide: INPUT_SIDE,
+    omittedOutputIndex,
   });
 }
 
 const MODEL_RUNNERS = {
-  lite: createLandmarkRunner("lite"),
-  full: createLandmarkRunner("full"),
-  heavy: createLandmarkRunner("heavy"),
+  lite: createLandmarkRunner("lite", MASK_OUTPUT_INDEX),
+  full: createLandmarkRunner("full", MASK_OUTPUT_INDEX),
 };
+const runMaskModel = createLandmarkRunner("heavy");
 
 export type PoseModelVariant = keyof typeof MODEL_RUNNERS;
 
@@ -118,9 +122,9 @@ export async function estimatePose(
   variant: PoseModelVariant,
 ): Promise<Pose | undefined> {
   const input = sampleRegion(image, region, INPUT_SIDE, [0, 1]);
-  const [landmarks, presence, , heatmaps] = await MODEL_RUNNERS[variant](input);
+  const [landmarks, presence, heatmaps] = await MODEL_RUNNERS[variant](input);
   if (!landmarks || !presence || !heatmaps)
-    throw new Error("The landmark model returned fewer than 4 outputs");
+    throw new Error("The landmark model returned fewer than 3 outputs");
   if ((presence[0] ?? 0) < MIN_PRESENCE) return undefined;
 
   const pose = decodePose(landmarks, heatmaps, region);
@@ -129,7 +133,8 @@ export async function estimatePose(
 
 /** Resolves to `MASK_SIDE²` logits over `region`, positive on the body. */
 export async function estimateMask(image: RgbImage, region: Region): Promise<Float32Array> {
-  const [, , maskLogits] = await MODEL_RUNNERS.heavy(sampleRegion(image, region, INPUT_SIDE, [0, 1]));
+  const outputs = await runMaskModel(sampleRegion(image, region, INPUT_SIDE, [0, 1]));
+  const maskLogits = outputs[MASK_OUTPUT_INDEX];
   if (!maskLogits) throw new Error("The landmark model returned fewer than 3 outputs");
   return maskLogits;
 }

@@ -5,6 +5,7 @@ import { createRequire } from "node:module";
 import path from "node:path";
 import { compileFunction } from "node:vm";
 import { loadLiteRt, type LiteRt, Tensor } from "@litertjs/core";
+import { removeOutput } from "./model-file";
 
 const require = createRequire(import.meta.url);
 
@@ -15,6 +16,8 @@ export interface ModelSource {
   byteOffset?: number;
   /** Width and height of the model's RGB input. */
   inputSide: number;
+  /** An output that is neither computed nor returned. */
+  omittedOutputIndex?: number;
 }
 
 /** Takes `inputSide² × 3` values and resolves to the model's outputs, in order. */
@@ -46,10 +49,12 @@ async function startRuntime(): Promise<LiteRt> {
 
 let runtimePromise: Promise<LiteRt> | undefined;
 
-async function compileModel({ specifier, byteOffset }: ModelSource) {
+async function compileModel({ specifier, byteOffset, omittedOutputIndex }: ModelSource) {
   runtimePromise ??= startRuntime();
   const [runtime, fileBytes] = await Promise.all([runtimePromise, readFile(require.resolve(specifier))]);
-  return runtime.loadAndCompile(fileBytes.subarray(byteOffset), { accelerator: "wasm" });
+  const modelBytes = fileBytes.subarray(byteOffset);
+  if (omittedOutputIndex !== undefined) removeOutput(modelBytes, omittedOutputIndex);
+  return runtime.loadAndCompile(modelBytes, { accelerator: "wasm" });
 }
 
 /** The model is compiled on the first call of the returned function. */

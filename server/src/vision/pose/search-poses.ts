@@ -11,6 +11,8 @@ import type fitPose from "./fit-pose.task";
 const runFindBody = createTaskRunner<typeof findBody>(new URL("./find-body.task.ts", import.meta.url));
 export const runFitPose = createTaskRunner<typeof fitPose>(new URL("./fit-pose.task.ts", import.meta.url));
 
+export const SEARCH_VARIANT = "lite";
+
 const MAX_PERSON_COUNT = 2;
 const SAME_BODY_DISTANCE_PER_SIDE = 0.25;
 /** A larger body would be mostly outside the frame; such a detection is usually scenery. */
@@ -46,7 +48,7 @@ async function fitDistinctPoses(image: RgbImage, regions: readonly Region[], sig
   const isNewBody = (region: Region) => poses.every((pose) => !isSameBody(pose.region, region));
   for (const region of regions) {
     if (poses.length === MAX_PERSON_COUNT || !isNewBody(region)) continue;
-    const pose = await runFitPose({ image, region, variant: "lite" }, signal);
+    const pose = await runFitPose({ image, region, variant: SEARCH_VARIANT }, signal);
     if (pose && isNewBody(pose.region)) poses.push(pose);
   }
   return poses;

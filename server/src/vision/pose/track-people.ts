@@ -5,7 +5,7 @@ import type { MediaSource } from "../../render/probe";
 import type { Pose, PoseModelVariant } from "../models/pose-landmarker";
 import { VISION_THREAD_COUNT } from "../pool";
 import { lerpPoint, scalePose, scaleRegion } from "./body";
-import { runFitPose, searchPoses } from "./search-poses";
+import { runFitPose, SEARCH_VARIANT, searchPoses } from "./search-poses";
 import { findInterval, linkTracks, type PoseSample, type PoseTrack } from "./track";
 
 const ANALYSIS_MAX_SIDE = 960;
@@ -54,9 +54,14 @@ export async function refineTrack(
 ): Promise<PoseTrack> {
   const samplesByFrame = await analyseFrames(options, async (image) => {
     const { previous, next, fraction } = findInterval(track, image.timeMs);
+    const imageScale = image.width / options.source.width;
+    // The search has already fitted this frame with the same model.
+    if (variant === SEARCH_VARIANT && previous.timeMs === image.timeMs)
+      return [scalePose(previous.pose, imageScale)];
+
     const center = lerpPoint(previous.pose.region.center, next.pose.region.center, fraction);
     const nearest = fraction < 0.5 ? previous : next;
-    const region = scaleRegion({ ...nearest.pose.region, center }, image.width / options.source.width);
+    const region = scaleRegion({ ...nearest.pose.region, center }, imageScale);
     const pose = await runFitPose({ image, region, variant }, options.signal);
     return pose ? [pose] : [];
   });
