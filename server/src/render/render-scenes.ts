@@ -8,7 +8,7 @@ import { encodeSegment, type SceneSound } from "./encode-segment";
 import { applyGain, calculateGain } from "./loudness";
 import type { ScenePlan } from "./plan";
 import type { MediaSource } from "./probe";
-import { type Segment, splitIntoSegments } from "./segments";
+import { splitIntoSegments } from "./segments";
 
 /** File names are relative to the work directory. */
 export interface RenderedScenes {

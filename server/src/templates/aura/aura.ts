@@ -8,7 +8,7 @@ import { addStatsOverlay } from "../stats-layer";
 import type { ClipPlanner } from "../template";
 import { getTrimRange } from "../trim";
 import { createLayerBuilder } from "./aura-layers";
-import { buildEffectFrames, type EffectFrame, getEffectFrame, getGrade } from "./effect-frames";
+import { buildEffectFrames, getEffectFrame, getGrade } from "./effect-frames";
 import { chooseKeyFrames } from "./key-frames";
 import { synthesiseCatch, synthesiseIgnition, synthesiseRise } from "./sound";
 import { listSubjectAreas } from "./subject-areas";
