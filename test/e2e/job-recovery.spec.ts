@@ -50,8 +50,8 @@ test("Retry reads Offline without a connection, then sends only the missing clip
   phone,
   context,
 }) => {
-  const [, secondClip] = await installWithDraft(phone, 2);
-  await page.route(new RegExp(secondClip.id), (route) => route.abort(), { times: 1 });
+  const [lastUploadedClip] = await installWithDraft(phone, 2);
+  await page.route(new RegExp(lastUploadedClip.id), (route) => route.abort(), { times: 1 });
   await submitDraft(page);
   await expect(getButton(page, "Retry")).toBeVisible();
   await context.setOffline(true);
@@ -63,7 +63,7 @@ test("Retry reads Offline without a connection, then sends only the missing clip
   await tapButton(page, "Retry");
   await waitForPreview(page);
 
-  expect(uploadUrls).toEqual([expect.stringContaining(secondClip.id)]);
+  expect(uploadUrls).toEqual([expect.stringContaining(lastUploadedClip.id)]);
 });
 
 test.describe("during the render", () => {

@@ -22,6 +22,12 @@ describe("submitting", () => {
     expect(fixture.backend.uploadJobMedia).toHaveBeenCalledTimes(1);
   });
 
+  test("uploads the last scene's clip first", async () => {
+    await submitJob();
+    const uploadedIds = fixture.backend.uploadJobMedia.mock.calls.map(([, clipId]) => clipId);
+    expect(uploadedIds).toEqual(fixture.project.edit.clips.map((clip) => clip.id).reverse());
+  });
+
   test("enqueues the remaining uploads when the app leaves the foreground", async () => {
     fixture.backend.uploadJobMedia.mockImplementation(neverSettle);
     await submitJob();

@@ -75,5 +75,6 @@ export async function uploadMissingClips(
   }
 
   await enterStage(attempt, "uploading", getSentFraction(uploads));
-  await runUploads(system.isForeground, missingClipIds, uploadClip);
+  // The last scene has the stats and takes the longest to render, so its clip goes first.
+  await runUploads(system.isForeground, [...missingClipIds].reverse(), uploadClip);
 }
