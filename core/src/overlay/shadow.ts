@@ -1,4 +1,5 @@
 // Soft shadows made of stacked translucent strokes, since blur filters differ between painters.
+import { getDistance } from "../math";
 import { translateOutline, type Outline } from "./outline";
 import { OVERLAY_COLORS } from "./palette";
 import type { Layer } from "./scene";
@@ -23,7 +24,7 @@ function simplifyOutline(outline: Outline): Outline {
   let start = { x: 0, y: 0 };
   for (const command of outline) {
     const end = command.points.at(-1) ?? start;
-    const length = Math.hypot(end.x - start.x, end.y - start.y);
+    const length = getDistance(start, end);
     const isEdge = command.type !== "M" && command.type !== "Z";
     if (isEdge && length < MIN_EDGE_LENGTH) continue;
     simplified.push(isEdge && length < MIN_CURVE_LENGTH ? { type: "L", points: [end] } : command);

@@ -1,4 +1,4 @@
-// Finds the people in one frame. Each model run is a task of its own, so that tiles and bodies run in parallel.
+// Finds the people in one frame. Each model run is a task of its own, so that tiles and frames run in parallel.
 import { getDistance, lerp } from "@kilosnap/core/math";
 import type { RgbImage } from "../image";
 import type { Pose } from "../models/pose-landmarker";
